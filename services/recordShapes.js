@@ -1,0 +1,163 @@
+import {
+  ARCHIVE_REASONS,
+  FEEDING_OUTCOMES,
+  HEALTH_NOTE_KINDS,
+  PAUSE_REASONS,
+  PREY_STAGES,
+  PREY_TYPES,
+  SCHEMA_VERSION,
+  SEXES,
+  SHED_QUALITIES,
+  TEMPERATURE_UNITS,
+} from './recordTypes';
+
+// Shapes never consult the clock or the entry limits, so a record that was
+// valid when it was saved is valid in every time zone and every later release.
+
+const LEAP_YEAR = '\\d\\d(?:0[48]|[2468][048]|[13579][26]|00)';
+const MONTH_AND_DAY = [
+  '(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])',
+  '(?:0[13-9]|1[0-2])-(?:29|30)',
+  '(?:0[13578]|1[02])-31',
+].join('|');
+const DATE = `(?:\\d{4}-(?:${MONTH_AND_DAY})|${LEAP_YEAR}-02-29)`;
+const TIME = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+
+const matches = pattern => value =>
+  typeof value === 'string' && pattern.test(value);
+const oneOf = values => value => values.includes(value);
+const nullable = isValid => value => value === null || isValid(value);
+
+const isText = value => typeof value === 'string';
+const isNonEmptyText = value => typeof value === 'string' && value !== '';
+const isNumber = Number.isFinite;
+const isPositiveNumber = value => Number.isFinite(value) && value > 0;
+const isPositiveInteger = value => Number.isInteger(value) && value > 0;
+const isDate = matches(new RegExp(`^${DATE}$`));
+const isTime = matches(new RegExp(`^${TIME}$`));
+const isInstant = matches(new RegExp(`^${DATE}T${TIME}:[0-5]\\d\\.\\d{3}Z$`));
+const isPhotoName = matches(/^[A-Za-z0-9_-]+\.jpg$/);
+
+/** Returns a function that names the first field of a value to fail its check. */
+function defineShape(checksByField) {
+  const checks = Object.entries(checksByField).map(([field, isValid]) => ({
+    field,
+    isValid,
+  }));
+  return value => {
+    if (typeof value !== 'object' || value === null) {
+      return checks[0].field;
+    }
+    for (let index = 0; index < checks.length; index++) {
+      const { field, isValid } = checks[index];
+      if (!isValid(value[field], value)) {
+        return field;
+      }
+    }
+    return null;
+  };
+}
+
+function hasShape(checksByField) {
+  const findField = defineShape(checksByField);
+  return value => findField(value) === null;
+}
+
+const isShedQuality = oneOf(SHED_QUALITIES);
+
+const LOG_CHECKS = {
+  id: isNonEmptyText,
+  snakeId: isNonEmptyText,
+  createdAt: isInstant,
+};
+
+const RECORD_SHAPES = {
+  snakes: defineShape({
+    id: isNonEmptyText,
+    name: isNonEmptyText,
+    speciesId: nullable(isNonEmptyText),
+    speciesName: isText,
+    sex: oneOf(SEXES),
+    hatchDate: nullable(isDate),
+    photoUri: nullable(isPhotoName),
+    morph: isText,
+    rack: isText,
+    feedingPause: nullable(
+      hasShape({
+        reason: oneOf(PAUSE_REASONS),
+        startDate: isDate,
+        endDate: nullable(isDate),
+      }),
+    ),
+    archive: nullable(
+      hasShape({ reason: oneOf(ARCHIVE_REASONS), date: isDate }),
+    ),
+    createdAt: isInstant,
+    updatedAt: isInstant,
+  }),
+  habitats: defineShape({
+    id: isNonEmptyText,
+    snakeId: isNonEmptyText,
+    warmMinC: isNumber,
+    warmMaxC: isNumber,
+    coolMinC: isNumber,
+    coolMaxC: isNumber,
+    humidityMin: isNumber,
+    humidityMax: isNumber,
+    feedIntervalDays: isPositiveInteger,
+    enclosureNote: isText,
+  }),
+  readings: defineShape({
+    ...LOG_CHECKS,
+    takenAt: isInstant,
+    warmC: nullable(isNumber),
+    coolC: nullable(isNumber),
+    humidity: nullable(isNumber),
+  }),
+  weights: defineShape({
+    ...LOG_CHECKS,
+    date: isDate,
+    grams: isPositiveNumber,
+  }),
+  feedings: defineShape({
+    ...LOG_CHECKS,
+    date: isDate,
+    preyType: oneOf(PREY_TYPES),
+    preyStage: oneOf(PREY_STAGES),
+    preyGrams: nullable(isNumber),
+    preyCount: isPositiveInteger,
+    outcome: oneOf(FEEDING_OUTCOMES),
+    notes: isText,
+  }),
+  sheds: defineShape({
+    ...LOG_CHECKS,
+    startDate: isDate,
+    endDate: nullable(isDate),
+    quality: (quality, shed) =>
+      quality === null ? shed.endDate === null : isShedQuality(quality),
+    resolvedDate: nullable(isDate),
+    notes: isText,
+  }),
+  healthNotes: defineShape({
+    ...LOG_CHECKS,
+    date: isDate,
+    kind: oneOf(HEALTH_NOTE_KINDS),
+    notes: isText,
+  }),
+};
+
+/** Returns the name of the first missing or malformed field, or null. */
+export function findInvalidField(type, record) {
+  return RECORD_SHAPES[type](record);
+}
+
+export function isValidRecord(type, record) {
+  return RECORD_SHAPES[type](record) === null;
+}
+
+export const isValidSettings = hasShape({
+  schemaVersion: version => version === SCHEMA_VERSION,
+  tempUnit: oneOf(TEMPERATURE_UNITS),
+  reminderTime: nullable(isTime),
+  lastBackupAt: nullable(isInstant),
+});

@@ -1,0 +1,72 @@
+import { STORAGE_ERROR_CODES, StorageError } from '../repositories/errors';
+import {
+  flattenHistories,
+  groupRecordsBySnake,
+} from '../services/historyService';
+import { DEFAULT_SETTINGS } from '../services/recordTypes';
+import { collectionLoaded, settingsChanged } from './collectionSlice';
+import { selectLoadStatus, selectSettings } from './selectors';
+import { commitChanges, createWriteThunk } from './writeThunk';
+
+// File clean-up uses Promise.allSettled: its failure must not fail the write.
+
+function showCollection(dispatch, { status, records, settings }) {
+  const historiesById = groupRecordsBySnake(records);
+  dispatch(collectionLoaded({ status, historiesById, settings }));
+}
+
+async function writeSnapshot({ dispatch, repository }, snapshot) {
+  await repository.replaceAll(snapshot);
+  showCollection(dispatch, { ...snapshot, status: 'ready' });
+}
+
+/** Reads the storage, at launch and for "Try again". Never throws. */
+export const loadCollection = () =>
+  createWriteThunk(async context => {
+    const { dispatch, getState, repository, deviceServices } = context;
+    const isLaunch = selectLoadStatus(getState()) === 'loading';
+    showCollection(dispatch, await repository.load());
+    if (isLaunch) {
+      await Promise.allSettled([deviceServices.exportStore.deleteFiles()]);
+    }
+  });
+
+/** Throws StorageError, and discards nothing, if it finds further damage. */
+export const discardUnreadableData = () =>
+  createWriteThunk(async ({ dispatch, repository }) => {
+    const result = await repository.discardUnreadable();
+    showCollection(dispatch, result);
+    if (result.status === 'damaged') {
+      throw new StorageError('Storage has unconfirmed unreadable keys', {
+        code: STORAGE_ERROR_CODES.unreadableData,
+      });
+    }
+  });
+
+export const deleteAllData = () =>
+  createWriteThunk(async context => {
+    const { photoStore, exportStore } = context.deviceServices;
+    await writeSnapshot(context, {
+      records: flattenHistories([]),
+      settings: DEFAULT_SETTINGS,
+    });
+    await Promise.allSettled([
+      photoStore.deleteAllPhotos(),
+      exportStore.deleteFiles(),
+    ]);
+  });
+
+/** Replaces every record and the settings. The caller manages photo files. */
+export const replaceCollection = snapshot =>
+  createWriteThunk(context => writeSnapshot(context, snapshot));
+
+/** Adds complete records, keyed by record type, in one write. */
+export const addRecords = recordsByType =>
+  createWriteThunk(context => commitChanges(context, { put: recordsByType }));
+
+export const updateSettings = changes =>
+  createWriteThunk(async ({ dispatch, getState, repository }) => {
+    const settings = { ...selectSettings(getState()), ...changes };
+    await repository.commit({ settings });
+    dispatch(settingsChanged(settings));
+  });
