@@ -20,6 +20,9 @@ export function createDateFormatter({ t, today, intlFormats }) {
   const formatDayMonth = date =>
     intlFormats.dayMonth.format(toUtcMidnight(date));
 
+  const formatMonthYear = date =>
+    intlFormats.monthYear.format(toUtcMidnight(date));
+
   const formatFullDate = date =>
     intlFormats.dayMonthYear.format(toUtcMidnight(date));
 
@@ -71,6 +74,8 @@ export function createDateFormatter({ t, today, intlFormats }) {
 
   return {
     formatDate,
+    formatDayMonth,
+    formatMonthYear,
     formatFullDate,
     formatRelativeDate,
     formatDateRange,

@@ -12,6 +12,7 @@ function createIntlFormats(locale, uses24HourClock) {
       month: 'short',
       year: 'numeric',
     }),
+    monthYear: createDateTimeFormat({ month: 'short', year: 'numeric' }),
     time: createDateTimeFormat({
       hour: uses24HourClock ? '2-digit' : 'numeric',
       minute: '2-digit',

@@ -11,6 +11,8 @@ describe('dates', () => {
   test.each([
     ['formatDate', ['2026-01-09'], '9 Jan', 'Jan 9'],
     ['formatDate', ['2025-11-06'], '6 Nov 2025', 'Nov 6, 2025'],
+    ['formatDayMonth', ['2025-11-06'], '6 Nov', 'Nov 6'],
+    ['formatMonthYear', ['2025-11-06'], 'Nov 2025', 'Nov 2025'],
     ['formatFullDate', ['2026-01-09'], '9 Jan 2026', 'Jan 9, 2026'],
     ['formatDateRange', ['2026-03-02', '2026-03-02'], '2 Mar', 'Mar 2'],
     [
