@@ -93,6 +93,16 @@ export function computeFeedingSchedule(history, today) {
   };
 }
 
+/** Returns the first date on which any of `schedules` is due, or null. */
+export function findEarliestOfferDate(schedules) {
+  const dates = schedules
+    .filter(
+      ({ isPaused, nextOfferDate }) => !isPaused && nextOfferDate !== null,
+    )
+    .map(({ nextOfferDate }) => nextOfferDate);
+  return dates.sort()[0] ?? null;
+}
+
 /** Prefers the last accepted meal, then the last offer, then the suggestion. */
 export function getDefaultMeal(history) {
   const feeding = findLastMeal(history.feedings) ?? history.feedings[0];
