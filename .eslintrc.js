@@ -16,7 +16,7 @@ const ALLOWED_IMPORTS = {
   screens: UI_DIRECTORIES,
   components: UI_DIRECTORIES,
   hooks: UI_DIRECTORIES,
-  context: [],
+  context: UI_DIRECTORIES,
   theme: ['assets'],
   locales: [],
   store: ['repositories/errors.js', ...DOMAIN_DIRECTORIES],
@@ -157,7 +157,7 @@ module.exports = {
       rules: PHONE_RUNTIME_RULES,
     },
     {
-      files: ['services/**', 'utils/**'],
+      files: ['services/**'],
       rules: {
         'no-restricted-imports': [
           'error',
@@ -165,7 +165,7 @@ module.exports = {
             patterns: [
               {
                 group: ['react', 'react-*', '@react-*/*'],
-                message: 'Domain code imports no React, Redux or storage.',
+                message: 'services/ imports no React, Redux or storage.',
               },
             ],
           },
