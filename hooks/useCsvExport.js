@@ -1,0 +1,43 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { shareCsvExport } from '../store/csvThunks';
+import { selectLoadStatus } from '../store/selectors';
+import { showErrorToast } from '../utils/toast';
+import { useConfirm } from './useConfirm';
+
+/**
+ * `exportCsv(snakeId)` shares one snake's records, or all without `snakeId`.
+ * A failure shows a toast. A call made during an export is ignored.
+ */
+export function useCsvExport() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const confirm = useConfirm();
+  const [progress, setProgress] = useState(null);
+  // State would be stale for a second tap in the same frame.
+  const isLocked = useRef(false);
+
+  async function exportCsv(snakeId) {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    try {
+      const isComplete = selectLoadStatus(store.getState()) === 'ready';
+      if (isComplete || (await confirm('csv.export.incomplete'))) {
+        setProgress(0);
+        await store.dispatch(
+          shareCsvExport({ snakeId, onProgress: setProgress }),
+        );
+      }
+    } catch {
+      showErrorToast(t('csv.export.failed'));
+    } finally {
+      isLocked.current = false;
+      setProgress(null);
+    }
+  }
+
+  return { exportCsv, isExporting: progress !== null, progress: progress ?? 0 };
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+
+/** Steps replace each other without navigation, so each has an `announcement`. */
+export default function StepFrame({ announcement, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('csv.title')}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}
