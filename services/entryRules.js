@@ -79,7 +79,7 @@ function checkYear(dateOrInstant) {
     : null;
 }
 
-function checkDate(date, now) {
+export function checkDate(date, now) {
   if (date === null) {
     return createError('dateRequired');
   }

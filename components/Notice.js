@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../hooks/useColors';
+import { TONES } from '../theme/colors';
+import { RADIUS, SPACING } from '../theme/metrics';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A tinted message. Give it either `onPress` or buttons as `children`. */
+export default function Notice({
+  tone,
+  title,
+  message,
+  children,
+  ...containerProps
+}) {
+  const colors = useColors();
+  const { icon, text, background } = TONES[tone];
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Touchable : View;
+
+  return (
+    <Container
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+      {...containerProps}
+    >
+      <View style={styles.summary}>
+        <Icon name={icon} size={22} color={text} />
+        <View style={styles.text}>
+          <AppText variant="strong" color={text}>
+            {title}
+          </AppText>
+          {Boolean(message) && <AppText>{message}</AppText>}
+        </View>
+        {isPressable && <Icon name="chevron-forward" size={18} color={text} />}
+      </View>
+      {children}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: SPACING.sm,
+    padding: SPACING.md + 2,
+    borderRadius: RADIUS.card,
+  },
+  summary: { flexDirection: 'row', gap: SPACING.sm + 2 },
+  text: { flex: 1, gap: 2 },
+});

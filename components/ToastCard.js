@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../hooks/useColors';
+import {
+  FLOATING_SHADOW,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../theme/metrics';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function ToastCard({
+  message,
+  actionLabel,
+  onAction,
+  isError = false,
+}) {
+  const colors = useColors();
+  const backgroundColor = isError ? colors.destructive : colors.inverseSurface;
+  const textColor = isError ? 'onBrand' : 'onInverse';
+
+  return (
+    <View role="alert" style={[styles.toast, { backgroundColor }]}>
+      {isError && <Icon name="alert-circle" color={textColor} />}
+      <AppText variant="row" color={textColor} style={styles.message}>
+        {message}
+      </AppText>
+      {onAction && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <AppText variant="strong" color={textColor}>
+            {actionLabel}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
