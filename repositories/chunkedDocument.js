@@ -5,121 +5,127 @@ import {
   serializeRecord,
 } from './serialization';
 
+const createWrite = records => ({ records, text: JSON.stringify(records) });
+
+/** Edits and removes records. `movedRecords` are edits that no longer fit. */
+function rewriteChunk(chunk, editsById, removedIds) {
+  const records = chunk
+    .filter(record => !removedIds.has(record.id))
+    .map(record => editsById.get(record.id) ?? record);
+  const write = createWrite(records);
+  if (write.text.length <= MAX_CHUNK_LENGTH) {
+    return { write, movedRecords: [] };
+  }
+  const isEdited = record => editsById.has(record.id);
+  return {
+    write: createWrite(records.filter(record => !isEdited(record))),
+    movedRecords: records.filter(isEdited),
+  };
+}
+
+/** Fills the last chunk with `newRecords` and starts more chunks as needed. */
+async function appendRecords(plan, type, chunks, newRecords) {
+  let chunkIndex = Math.max(chunks.length - 1, 0);
+  const lastChunk =
+    plan.writes.get(chunkIndex) ?? createWrite(chunks[chunkIndex] ?? []);
+  let records = lastChunk.records.slice();
+  let texts = records.length > 0 ? [lastChunk.text.slice(1, -1)] : [];
+  let length = lastChunk.text.length;
+
+  function finishChunk() {
+    const text = `[${texts.join(',')}]`;
+    // A last chunk without room for the first record needs no write.
+    if (text !== lastChunk.text) {
+      plan.writes.set(chunkIndex, { records, text });
+    }
+  }
+
+  for (const record of newRecords) {
+    const text = serializeRecord(type, record);
+    if (records.length > 0 && length + text.length >= MAX_CHUNK_LENGTH) {
+      finishChunk();
+      chunkIndex += 1;
+      records = [];
+      texts = [];
+      length = '[]'.length;
+      await yieldToEventLoop();
+    }
+    length += text.length + (records.length > 0 ? ','.length : 0);
+    records.push(record);
+    texts.push(text);
+    plan.newChunkIndexesById.set(record.id, chunkIndex);
+  }
+  finishChunk();
+}
+
 /**
  * The in-memory copy of one record type; `chunks` is an array of record arrays.
  *
- * A change takes two steps, so that a failed write leaves memory as it was:
- * `planWrites` returns a Map from chunk index to `{ records, text }`, and
- * `applyWrites` adopts that Map once it is stored.
+ * A change takes two steps, so that a failed write leaves memory as it was.
+ * `planChange` returns a plan whose `writes` map each changed chunk's index to
+ * `{ records, text }`, and `applyPlan` adopts the plan once those are stored.
  */
 export function createChunkedDocument(type, chunks = []) {
-  // Built by the first write, because start-up does not need it.
+  // Built by the first change, because start-up does not need it.
   let chunkIndexesById = null;
 
-  function indexChunk(records, chunkIndex) {
-    records.forEach(record => chunkIndexesById.set(record.id, chunkIndex));
-  }
-
-  function findChunkIndex(id) {
-    if (chunkIndexesById === null) {
-      chunkIndexesById = new Map();
-      chunks.forEach(indexChunk);
-    }
-    return chunkIndexesById.get(id);
-  }
-
-  const createWrite = records => ({ records, text: JSON.stringify(records) });
-
-  /** Plans edits and removals. Returns the records that no longer fit. */
-  function planRewrite(writes, chunkIndex, editsById, removedIds) {
-    const records = chunks[chunkIndex]
-      .filter(record => !removedIds.has(record.id))
-      .map(record => editsById.get(record.id) ?? record);
-    const write = createWrite(records);
-    if (write.text.length <= MAX_CHUNK_LENGTH) {
-      writes.set(chunkIndex, write);
-      return [];
-    }
-    const isEdited = record => editsById.has(record.id);
-    writes.set(
-      chunkIndex,
-      createWrite(records.filter(record => !isEdited(record))),
+  function buildIndex() {
+    chunkIndexesById = new Map();
+    chunks.forEach((records, chunkIndex) =>
+      records.forEach(record => chunkIndexesById.set(record.id, chunkIndex)),
     );
-    return records.filter(isEdited);
   }
 
-  /** Fills the last chunk with `newRecords` and starts more chunks as needed. */
-  async function planAppend(writes, newRecords) {
-    let chunkIndex = Math.max(chunks.length - 1, 0);
-    const lastChunk =
-      writes.get(chunkIndex) ?? createWrite(chunks[chunkIndex] ?? []);
-    let records = [...lastChunk.records];
-    let texts = records.length > 0 ? [lastChunk.text.slice(1, -1)] : [];
-    let length = lastChunk.text.length;
-
-    const finishChunk = () =>
-      writes.set(chunkIndex, { records, text: `[${texts.join(',')}]` });
-
-    for (const record of newRecords) {
-      const text = serializeRecord(type, record);
-      if (records.length > 0 && length + text.length >= MAX_CHUNK_LENGTH) {
-        finishChunk();
-        chunkIndex += 1;
-        records = [];
-        texts = [];
-        length = '[]'.length;
-        await yieldToEventLoop();
-      }
-      length += text.length + (records.length > 0 ? ','.length : 0);
-      records.push(record);
-      texts.push(text);
-    }
-    finishChunk();
-  }
-
-  async function planWrites(putRecords, removedRecords = []) {
+  async function planChange(putRecords, removedRecords) {
     assertUniqueIds(type, putRecords);
-    const removedIds = new Set(removedRecords.map(record => record.id));
-    const editsById = new Map();
-    let newRecords = [];
-    for (const record of putRecords) {
-      if (findChunkIndex(record?.id) === undefined) {
-        newRecords.push(record);
-      } else {
-        serializeRecord(type, record); // Throws for an invalid record.
-        editsById.set(record.id, record);
-      }
+    if (chunkIndexesById === null) {
+      buildIndex();
     }
-
-    const chunkIndexes = new Set(
-      [...editsById.keys(), ...removedIds].map(findChunkIndex),
+    const isStored = record => chunkIndexesById.has(record?.id);
+    const edits = putRecords.filter(isStored);
+    edits.forEach(record => serializeRecord(type, record)); // Validates.
+    const editsById = new Map(edits.map(record => [record.id, record]));
+    const removedIds = new Set(
+      removedRecords.filter(isStored).map(record => record.id),
     );
-    chunkIndexes.delete(undefined);
+    const changedChunkIndexes = new Set(
+      [...editsById.keys(), ...removedIds].map(id => chunkIndexesById.get(id)),
+    );
 
-    const writes = new Map();
-    for (const chunkIndex of chunkIndexes) {
-      if (writes.size > 0) {
+    const plan = {
+      writes: new Map(),
+      removedIds,
+      newChunkIndexesById: new Map(),
+    };
+    const newRecords = putRecords.filter(record => !isStored(record));
+    for (const chunkIndex of changedChunkIndexes) {
+      if (plan.writes.size > 0) {
         await yieldToEventLoop();
       }
-      const moved = planRewrite(writes, chunkIndex, editsById, removedIds);
-      newRecords = moved.length > 0 ? newRecords.concat(moved) : newRecords;
+      const chunk = chunks[chunkIndex];
+      const { write, movedRecords } = rewriteChunk(
+        chunk,
+        editsById,
+        removedIds,
+      );
+      plan.writes.set(chunkIndex, write);
+      newRecords.push(...movedRecords);
     }
     if (newRecords.length > 0) {
-      await planAppend(writes, newRecords);
+      await appendRecords(plan, type, chunks, newRecords);
     }
-    return writes;
+    return plan;
   }
 
-  function applyWrites(writes) {
-    // A record can move between two chunks, so unindex all of them first.
-    for (const chunkIndex of writes.keys()) {
-      chunks[chunkIndex]?.forEach(record => chunkIndexesById.delete(record.id));
-    }
-    for (const [chunkIndex, { records }] of writes) {
+  function applyPlan({ writes, removedIds, newChunkIndexesById }) {
+    writes.forEach(({ records }, chunkIndex) => {
       chunks[chunkIndex] = records;
-      indexChunk(records, chunkIndex);
-    }
+    });
+    removedIds.forEach(id => chunkIndexesById.delete(id));
+    newChunkIndexesById.forEach((chunkIndex, id) =>
+      chunkIndexesById.set(id, chunkIndex),
+    );
   }
 
-  return { listRecords: () => [].concat(...chunks), planWrites, applyWrites };
+  return { listRecords: () => [].concat(...chunks), planChange, applyPlan };
 }

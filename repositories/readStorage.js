@@ -1,4 +1,8 @@
-import { isValidRecord, isValidSettings } from '../services/recordShapes';
+import {
+  areValidRecords,
+  isValidRecord,
+  isValidSettings,
+} from '../services/recordShapes';
 import {
   DEFAULT_SETTINGS,
   RECORD_TYPES,
@@ -11,7 +15,7 @@ import { listChunkKeys, SETTINGS_KEY } from './keys';
 //   status     'ready', 'damaged' or 'newerVersion'
 //   settings   null when none are stored or they are unreadable
 //   documents  a chunked document for each record type
-//   repairs    for each unreadable key, the part of its value that was readable
+//   repairs    for each unreadable key, the JSON of the part that was readable
 
 export function createEmptyContents(status) {
   return {
@@ -42,8 +46,11 @@ async function readChunk(storage, type, key) {
   if (!Array.isArray(value)) {
     return { key, records: [], isIntact: false };
   }
+  if (areValidRecords(type, value)) {
+    return { key, records: value, isIntact: true };
+  }
   const records = value.filter(record => isValidRecord(type, record));
-  return { key, records, isIntact: records.length === value.length };
+  return { key, records, isIntact: false };
 }
 
 /** Reads every key on its own, so one failure does not hide the other keys. */
@@ -58,7 +65,7 @@ export async function readStorage(storage) {
   const contents = createEmptyContents('ready');
   const markDamaged = (key, readableValue) => {
     contents.status = 'damaged';
-    contents.repairs[key] = readableValue;
+    contents.repairs[key] = JSON.stringify(readableValue);
   };
 
   if (storedKeys.includes(SETTINGS_KEY)) {

@@ -33,20 +33,26 @@ async function planChanges(contents, { put = {}, remove = {}, settings }) {
     entries[SETTINGS_KEY] = serializeSettings(nextSettings);
   }
 
-  const writesByType = new Map();
-  for (const type of RECORD_TYPES.filter(name => put[name] || remove[name])) {
-    const document = contents.documents[type];
-    const writes = await document.planWrites(put[type] ?? [], remove[type]);
-    writes.forEach(({ text }, chunkIndex) => {
-      entries[getChunkKey(type, chunkIndex)] = text;
-    });
-    writesByType.set(type, writes);
+  const plansByType = new Map();
+  for (const type of RECORD_TYPES) {
+    const putRecords = put[type] ?? [];
+    const removedRecords = remove[type] ?? [];
+    if (putRecords.length > 0 || removedRecords.length > 0) {
+      const plan = await contents.documents[type].planChange(
+        putRecords,
+        removedRecords,
+      );
+      plan.writes.forEach(({ text }, chunkIndex) => {
+        entries[getChunkKey(type, chunkIndex)] = text;
+      });
+      plansByType.set(type, plan);
+    }
   }
 
   function apply() {
     contents.settings = nextSettings;
-    writesByType.forEach((writes, type) =>
-      contents.documents[type].applyWrites(writes),
+    plansByType.forEach((plan, type) =>
+      contents.documents[type].applyPlan(plan),
     );
   }
   return { entries, apply };
@@ -129,16 +135,15 @@ export function createRepository(storage) {
   }
 
   async function repairContents() {
-    // Read again, so that a key whose read failed only once is kept. A key
-    // that was readable before is not covered by the keeper's confirmation.
+    // Read again, so that a key whose read failed only once is kept. The keeper
+    // confirmed the damage of the previous read, and no other damage.
     const confirmedRepairs = contents.repairs;
     contents = await readStorage(storage);
-    const keys = Object.keys(contents.repairs);
-    if (keys.length > 0 && keys.every(key => key in confirmedRepairs)) {
-      const entries = Object.fromEntries(
-        keys.map(key => [key, JSON.stringify(contents.repairs[key])]),
-      );
-      await callStorage(() => storage.setMany(entries));
+    const { repairs } = contents;
+    const keys = Object.keys(repairs);
+    const isConfirmed = key => repairs[key] === confirmedRepairs[key];
+    if (keys.length > 0 && keys.every(isConfirmed)) {
+      await callStorage(() => storage.setMany(repairs));
       contents = { ...contents, status: 'ready', repairs: {} };
     }
     return getLoadResult();

@@ -6,8 +6,13 @@ import { LOG_DATE_FIELDS, LOG_TYPES } from './recordTypes';
 export function compareLogsNewestFirst(type) {
   const dateField = LOG_DATE_FIELDS[type];
   return (a, b) => {
-    if (a[dateField] !== b[dateField]) {
-      return a[dateField] < b[dateField] ? 1 : -1;
+    const dateA = a[dateField];
+    const dateB = b[dateField];
+    if (dateA > dateB) {
+      return -1;
+    }
+    if (dateA < dateB) {
+      return 1;
     }
     if (a.createdAt !== b.createdAt) {
       return a.createdAt < b.createdAt ? 1 : -1;

@@ -14,13 +14,14 @@ import {
 // Shapes never consult the clock or the entry limits, so a record that was
 // valid when it was saved is valid in every time zone and every later release.
 
-const LEAP_YEAR = '\\d\\d(?:0[48]|[2468][048]|[13579][26]|00)';
+const MULTIPLE_OF_FOUR = '(?:0[48]|[2468][048]|[13579][26])';
+const LEAP_YEAR = `(?:\\d\\d${MULTIPLE_OF_FOUR}|${MULTIPLE_OF_FOUR}00)`;
 const MONTH_AND_DAY = [
   '(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])',
   '(?:0[13-9]|1[0-2])-(?:29|30)',
   '(?:0[13578]|1[02])-31',
 ].join('|');
-const DATE = `(?:\\d{4}-(?:${MONTH_AND_DAY})|${LEAP_YEAR}-02-29)`;
+const DATE = `(?:\\d\\d\\d\\d-(?:${MONTH_AND_DAY})|${LEAP_YEAR}-02-29)`;
 const TIME = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 
 const matches = pattern => value =>
@@ -35,32 +36,33 @@ const isPositiveNumber = value => Number.isFinite(value) && value > 0;
 const isPositiveInteger = value => Number.isInteger(value) && value > 0;
 const isDate = matches(new RegExp(`^${DATE}$`));
 const isTime = matches(new RegExp(`^${TIME}$`));
-const isInstant = matches(new RegExp(`^${DATE}T${TIME}:[0-5]\\d\\.\\d{3}Z$`));
+const isInstant = matches(
+  new RegExp(`^${DATE}T${TIME}:[0-5]\\d\\.\\d\\d\\dZ$`),
+);
 const isPhotoName = matches(/^[A-Za-z0-9_-]+\.jpg$/);
 
-/** Returns a function that names the first field of a value to fail its check. */
-function defineShape(checksByField) {
-  const checks = Object.entries(checksByField).map(([field, isValid]) => ({
-    field,
-    isValid,
-  }));
-  return value => {
-    if (typeof value !== 'object' || value === null) {
-      return checks[0].field;
+const isObject = value => typeof value === 'object' && value !== null;
+
+/** A shape lists each field with its check, `isValid(fieldValue, object)`. */
+const defineShape = checksByField =>
+  Object.entries(checksByField).map(([field, isValid]) => ({ field, isValid }));
+
+function findMismatch(shape, value) {
+  if (!isObject(value)) {
+    return shape[0].field;
+  }
+  for (let index = 0; index < shape.length; index++) {
+    const { field, isValid } = shape[index];
+    if (!isValid(value[field], value)) {
+      return field;
     }
-    for (let index = 0; index < checks.length; index++) {
-      const { field, isValid } = checks[index];
-      if (!isValid(value[field], value)) {
-        return field;
-      }
-    }
-    return null;
-  };
+  }
+  return null;
 }
 
 function hasShape(checksByField) {
-  const findField = defineShape(checksByField);
-  return value => findField(value) === null;
+  const shape = defineShape(checksByField);
+  return value => findMismatch(shape, value) === null;
 }
 
 const isShedQuality = oneOf(SHED_QUALITIES);
@@ -148,11 +150,30 @@ const RECORD_SHAPES = {
 
 /** Returns the name of the first missing or malformed field, or null. */
 export function findInvalidField(type, record) {
-  return RECORD_SHAPES[type](record);
+  return findMismatch(RECORD_SHAPES[type], record);
 }
 
 export function isValidRecord(type, record) {
-  return RECORD_SHAPES[type](record) === null;
+  return findMismatch(RECORD_SHAPES[type], record) === null;
+}
+
+/**
+ * Equals `isValidRecord` for each of `records`. Start-up checks every stored
+ * record, and going field by field takes about half the time without a JIT.
+ */
+export function areValidRecords(type, records) {
+  return (
+    records.every(isObject) &&
+    RECORD_SHAPES[type].every(({ field, isValid }) => {
+      for (let index = 0, count = records.length; index < count; index++) {
+        const record = records[index];
+        if (!isValid(record[field], record)) {
+          return false;
+        }
+      }
+      return true;
+    })
+  );
 }
 
 export const isValidSettings = hasShape({

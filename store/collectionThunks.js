@@ -3,9 +3,13 @@ import {
   flattenHistories,
   groupRecordsBySnake,
 } from '../services/historyService';
-import { DEFAULT_SETTINGS } from '../services/recordTypes';
+import { DEFAULT_SETTINGS, RECORD_TYPES } from '../services/recordTypes';
 import { collectionLoaded, settingsChanged } from './collectionSlice';
-import { selectLoadStatus, selectSettings } from './selectors';
+import {
+  selectHistoriesById,
+  selectLoadStatus,
+  selectSettings,
+} from './selectors';
 import { commitChanges, createWriteThunk } from './writeThunk';
 
 // File clean-up uses Promise.allSettled: its failure must not fail the write.
@@ -60,9 +64,33 @@ export const deleteAllData = () =>
 export const replaceCollection = snapshot =>
   createWriteThunk(context => writeSnapshot(context, snapshot));
 
-/** Adds complete records, keyed by record type, in one write. */
+/**
+ * Adds complete records, keyed by record type, in one write. It never replaces
+ * a stored record or a snake's habitat, so repeating it changes nothing.
+ */
 export const addRecords = recordsByType =>
-  createWriteThunk(context => commitChanges(context, { put: recordsByType }));
+  createWriteThunk(async context => {
+    const historiesById = selectHistoriesById(context.getState());
+    const newSnakeIds = new Set(
+      recordsByType.snakes
+        ?.map(snake => snake.id)
+        .filter(id => !Object.hasOwn(historiesById, id)),
+    );
+    const put = {};
+    for (const type of RECORD_TYPES) {
+      const keyField = type === 'habitats' ? 'snakeId' : 'id';
+      const storedRecords = await context.repository.list(type);
+      const storedKeys = new Set(storedRecords.map(record => record[keyField]));
+      put[type] = [
+        // Records hidden by the loss of their snake return with that snake.
+        ...storedRecords.filter(record => newSnakeIds.has(record.snakeId)),
+        ...(recordsByType[type] ?? []).filter(
+          record => !storedKeys.has(record[keyField]),
+        ),
+      ];
+    }
+    await commitChanges(context, { put });
+  });
 
 export const updateSettings = changes =>
   createWriteThunk(async ({ dispatch, getState, repository }) => {
