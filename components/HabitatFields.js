@@ -59,7 +59,7 @@ function IntervalChoices({ form, guide }) {
   return (
     <View
       role="radiogroup"
-      aria-label={t('snake.habitat.feedInterval')}
+      aria-label={t('snake.habitat.guideIntervals')}
       style={styles.choices}
     >
       {Object.entries(intervals).map(([age, count]) => (

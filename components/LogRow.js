@@ -46,7 +46,7 @@ export default function LogRow({ type, record, ...listRowProps }) {
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteLog();
   const swipeableRef = useRef(null);
-  const isSwiping = useRef(false);
+  const isSwiped = useRef(false);
 
   function editRecord() {
     swipeableRef.current.close();
@@ -81,13 +81,13 @@ export default function LogRow({ type, record, ...listRowProps }) {
       renderRightActions={renderActions}
       overshootRight={false}
       hitSlop={SWIPE_HIT_SLOP}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       <ListRow
         // A press that turns into a swipe must not open the form on release.
-        onPressIn={() => (isSwiping.current = false)}
-        onPress={() => !isSwiping.current && editRecord()}
+        onPress={() => !isSwiped.current && editRecord()}
         accessibilityActions={[
           { name: 'edit', label: t('common.edit') },
           { name: 'delete', label: t('common.delete') },

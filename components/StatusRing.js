@@ -16,7 +16,7 @@ import SnakeAvatar from './SnakeAvatar';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const PULSE_MS = 1200;
-const PULSE_MIN_OPACITY = 0.45;
+const PULSE_MIN_OPACITY = 0.65;
 
 /**
  * The avatar of `snake` in a ring of the `status` color. `isProminent` is for
