@@ -56,6 +56,14 @@ export default function LogRow({ type, record, ...listRowProps }) {
     });
   }
 
+  // A press that turned into a swipe must not open the form on release.
+  function handlePress() {
+    if (!isSwiped.current) {
+      editRecord();
+    }
+    isSwiped.current = false;
+  }
+
   const deleteRecord = () => deleteWithUndo(type, record);
 
   const renderActions = () => (
@@ -86,8 +94,7 @@ export default function LogRow({ type, record, ...listRowProps }) {
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       <ListRow
-        // A press that turns into a swipe must not open the form on release.
-        onPress={() => !isSwiped.current && editRecord()}
+        onPress={handlePress}
         accessibilityActions={[
           { name: 'edit', label: t('common.edit') },
           { name: 'delete', label: t('common.delete') },
