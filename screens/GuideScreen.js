@@ -3,6 +3,7 @@ import AppText from '../components/AppText';
 import Card from '../components/Card';
 import Icon from '../components/Icon';
 import IconBadge from '../components/IconBadge';
+import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import ScrollContent from '../components/ScrollContent';
@@ -10,11 +11,12 @@ import SectionTitle from '../components/SectionTitle';
 import SnakeAvatar from '../components/SnakeAvatar';
 import { useFormatter } from '../hooks/useFormatter';
 import { findGuide, formatEnclosureSize } from '../services/guideService';
+import { TONES } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 
-function Fact({ label, value }) {
+function Fact({ label, value, style }) {
   return (
-    <View accessible>
+    <View accessible style={style}>
       <AppText variant="secondary" color="textMuted">
         {label}
       </AppText>
@@ -23,12 +25,18 @@ function Fact({ label, value }) {
   );
 }
 
-function FactTile({ icon, iconColor, iconBackground, label, value }) {
+/** `tone` is a key of TONES and only colors the icon. */
+function FactRow({ icon, tone, label, value }) {
+  const { text, background } = TONES[tone];
+
   return (
-    <Card style={styles.tile}>
-      <IconBadge icon={icon} color={iconColor} background={iconBackground} />
-      <Fact label={label} value={value} />
-    </Card>
+    <View accessible style={styles.factRow}>
+      <IconBadge icon={icon} color={text} background={background} />
+      <View style={styles.factRowText}>
+        <AppText variant="row">{label}</AppText>
+        <AppText variant="strong">{value}</AppText>
+      </View>
+    </View>
   );
 }
 
@@ -45,7 +53,12 @@ function ProfileCard({ guide }) {
 
   return (
     <Card style={styles.profile}>
-      <SnakeAvatar snake={{ speciesId: guide.id }} size={112} />
+      <View style={styles.portrait}>
+        <SnakeAvatar snake={{ speciesId: guide.id }} size={96} />
+        <AppText variant="secondary" color="textMuted" style={styles.centered}>
+          {guide.scientificName}
+        </AppText>
+      </View>
       <View style={styles.profileFacts}>
         <Fact
           label={t('guides.adultLength')}
@@ -64,38 +77,36 @@ function ProfileCard({ guide }) {
   );
 }
 
-function HabitatTiles({ guide }) {
+function HabitatCard({ guide }) {
   const { t, formatTemperatureRange, formatPercentRange } = useFormatter();
 
   return (
-    <View style={styles.tiles}>
-      <FactTile
+    <RowGroup>
+      <FactRow
         icon="sunny"
-        iconColor="warnText"
-        iconBackground="warnBackground"
+        tone="warn"
         label={t('guides.warmSide')}
         value={formatTemperatureRange(guide.warmMinC, guide.warmMaxC)}
       />
-      <FactTile
+      <FactRow
         icon="leaf"
-        iconColor="okText"
-        iconBackground="okBackground"
+        tone="ok"
         label={t('guides.coolSide')}
         value={formatTemperatureRange(guide.coolMinC, guide.coolMaxC)}
       />
-      <FactTile
+      <FactRow
         icon="water"
-        iconColor="infoText"
-        iconBackground="infoBackground"
+        tone="info"
         label={t('guides.humidity')}
         value={formatPercentRange(guide.humidityMin, guide.humidityMax)}
       />
-      <FactTile
+      <FactRow
         icon="cube"
+        tone="neutral"
         label={t('guides.enclosure')}
         value={formatEnclosureSize(guide)}
       />
-    </View>
+    </RowGroup>
   );
 }
 
@@ -108,21 +119,19 @@ function FeedingCard({ guide }) {
 
   return (
     <Card>
-      <View style={styles.tiles}>
-        <View style={styles.column}>
-          <Fact
-            label={t('guides.young')}
-            value={t('guides.interval', {
-              count: guide.juvenileFeedIntervalDays,
-            })}
-          />
-        </View>
-        <View style={styles.column}>
-          <Fact
-            label={t('guides.adult')}
-            value={t('guides.interval', { count: guide.adultFeedIntervalDays })}
-          />
-        </View>
+      <View style={styles.row}>
+        <Fact
+          label={t('guides.young')}
+          value={t('guides.interval', {
+            count: guide.juvenileFeedIntervalDays,
+          })}
+          style={styles.fill}
+        />
+        <Fact
+          label={t('guides.adult')}
+          value={t('guides.interval', { count: guide.adultFeedIntervalDays })}
+          style={styles.fill}
+        />
       </View>
       <AppText color="textMuted">
         {t('guides.preySize', { range: preyRange })}
@@ -135,9 +144,9 @@ function CareNotesCard({ guide }) {
   return (
     <Card>
       {guide.notes.split('\n').map(note => (
-        <View key={note} style={styles.note}>
+        <View key={note} style={styles.row}>
           <Icon name="checkmark-circle-outline" color="accent" />
-          <AppText style={styles.noteText}>{note}</AppText>
+          <AppText style={styles.fill}>{note}</AppText>
         </View>
       ))}
     </Card>
@@ -153,24 +162,19 @@ export default function GuideScreen({ navigation, route }) {
       header={
         <ScreenHeader
           title={guide.commonName}
-          subtitle={guide.scientificName}
-          onBack={navigation.goBack}
+          onBack={() => navigation.goBack()}
         />
       }
     >
       <ScrollContent>
         <ProfileCard guide={guide} />
         <SectionTitle>{t('guides.habitat')}</SectionTitle>
-        <HabitatTiles guide={guide} />
+        <HabitatCard guide={guide} />
         <SectionTitle>{t('guides.feeding')}</SectionTitle>
         <FeedingCard guide={guide} />
         <SectionTitle>{t('guides.careNotes')}</SectionTitle>
         <CareNotesCard guide={guide} />
-        <AppText
-          variant="secondary"
-          color="textMuted"
-          style={styles.disclaimer}
-        >
+        <AppText variant="secondary" color="textMuted" style={styles.centered}>
           {t('guides.disclaimer')}
         </AppText>
       </ScrollContent>
@@ -181,15 +185,32 @@ export default function GuideScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   profile: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
-    gap: SPACING.lg,
+    justifyContent: 'center',
   },
-  profileFacts: { flexShrink: 1, gap: SPACING.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm },
-  column: { flex: 1 },
-  note: { flexDirection: 'row', gap: SPACING.md },
-  noteText: { flex: 1 },
-  disclaimer: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
+  portrait: {
+    flexGrow: 1,
+    flexBasis: 104,
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  profileFacts: { flexGrow: 1, gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  factRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  factRowText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  fill: { flex: 1 },
+  centered: { textAlign: 'center' },
 });

@@ -10,6 +10,7 @@ export const MAX_WEIGHT_POINT_COUNT = 50;
 export const MAX_READING_POINT_COUNT = 30;
 
 const RANGE_MONTH_COUNTS = { threeMonths: 3, oneYear: 12 };
+const DAY_LABEL_MONTH_COUNT = 6;
 const MIN_LABEL_GAP_RATIO = 0.28;
 
 const subtractMonths = (date, monthCount) =>
@@ -116,7 +117,7 @@ export function summarizeTrend(points) {
 
 function getTimeLabelFormat(first, last, formatter) {
   const startDate = toLocalDate(first.time);
-  if (startDate < getRangeStartDate('oneYear', formatter.today)) {
+  if (startDate < subtractMonths(formatter.today, DAY_LABEL_MONTH_COUNT)) {
     return time => formatter.formatMonthYear(toLocalDate(time));
   }
   return startDate === toLocalDate(last.time)

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findGuide } from '../../services/guideService';
@@ -30,6 +31,28 @@ function WeightSummary({ history: { snake, weights } }) {
   const { t, today, formatGrams } = formatter;
   const [chosenRange, setChosenRange] = useState(null);
   const guide = findGuide(snake.speciesId);
+  const adultRangeText =
+    guide &&
+    t('charts.weight.adultRange', {
+      range: formatter.formatGramsRange(
+        guide.adultGramsMin,
+        guide.adultGramsMax,
+      ),
+    });
+
+  // The list below has its own empty state, so this card stays compact.
+  if (weights.length === 0) {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          icon="analytics-outline"
+          title={t('charts.weight.empty.all.title')}
+          subtitle={adultRangeText}
+        />
+      </Card>
+    );
+  }
+
   const shortestRange = findShortestWeightRange(weights, today);
   const range = shortestRange && (chosenRange ?? shortestRange);
   const points = range ? computeWeightTrend(weights, range, today) : [];
@@ -86,31 +109,17 @@ function WeightSummary({ history: { snake, weights } }) {
 
   return (
     <Card>
-      {weights.length > 0 && (
-        <View>
-          <View style={styles.headline}>
-            <AppText
-              variant="title"
-              aria-label={t('charts.weight.latest', {
-                weight: formatGrams(weights[0].grams),
-              })}
-            >
-              {formatGrams(weights[0].grams)}
-            </AppText>
-            {trend && renderChangeChip()}
-          </View>
-          {guide && (
-            <AppText variant="secondary" color="textMuted">
-              {t('charts.weight.adultRange', {
-                range: formatter.formatGramsRange(
-                  guide.adultGramsMin,
-                  guide.adultGramsMax,
-                ),
-              })}
-            </AppText>
-          )}
+      <View>
+        <View style={styles.headline}>
+          <AppText variant="title">{formatGrams(weights[0].grams)}</AppText>
+          {trend && renderChangeChip()}
         </View>
-      )}
+        {adultRangeText && (
+          <AppText variant="secondary" color="textMuted">
+            {adultRangeText}
+          </AppText>
+        )}
+      </View>
       {range && (
         <SegmentedControl
           label={t('charts.weight.rangeLabel')}
@@ -135,6 +144,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.xs,
+    marginBottom: 2,
   },
 });
