@@ -21,7 +21,7 @@ function Sheet({ onConfirm, children }) {
   );
 }
 
-/** Mount it to open the device's date or time picker; see device/DatePicker. */
+/** Mount it to open the device's date or time picker. */
 export default function DateTimePicker(pickerProps) {
   const { DatePicker } = useDeviceServices();
   return (

@@ -27,12 +27,16 @@ export default function Notice({
       <View style={styles.summary}>
         <Icon name={icon} size={22} color={text} />
         <View style={styles.text}>
-          <AppText variant="strong" color={text}>
-            {title}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="strong" color={text} style={styles.title}>
+              {title}
+            </AppText>
+            {isPressable && (
+              <Icon name="chevron-forward" size={18} color={text} />
+            )}
+          </View>
           {Boolean(message) && <AppText>{message}</AppText>}
         </View>
-        {isPressable && <Icon name="chevron-forward" size={18} color={text} />}
       </View>
       {children}
     </Container>
@@ -46,5 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   summary: { flexDirection: 'row', gap: SPACING.sm + 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, minWidth: 0 },
   text: { flex: 1, gap: 2 },
 });

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  leading: { flex: 1 },
+  leading: { flex: 1, minWidth: 0 },
 });

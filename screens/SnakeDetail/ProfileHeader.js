@@ -11,6 +11,7 @@ import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../../utils/joinDetails';
 
 const AVATAR_SIZE = 96;
+const LONG_NAME_LENGTH = 14;
 // The green extends above the list, so that an iOS bounce shows no gap.
 const OVERSCROLL_HEIGHT = 600;
 
@@ -42,7 +43,7 @@ export default function ProfileHeader({ snake, status }) {
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant="title"
+          variant={snake.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
           color="onBrand"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.line}
