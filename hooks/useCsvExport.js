@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { shareCsvExport } from '../store/csvThunks';
 import { selectLoadStatus } from '../store/selectors';
-import { showErrorToast } from '../utils/toast';
+import { showErrorToast } from '../components/toast';
 import { useConfirm } from './useConfirm';
 
 /**

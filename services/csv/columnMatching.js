@@ -9,6 +9,8 @@ import { splitWords } from './vocabulary';
 const FILLER_WORDS = ['in', 'deg', 'degrees', 'percent', 'pct'];
 const TEMPERATURE_WORDS = ['temp', 'temperature'];
 const READING_FIELD_NAMES = ['warmC', 'coolC', 'humidity'];
+// Any sheet can have notes. Beside prey, a weight may well be the prey's.
+const FIELD_SCORES = { notes: 0, prey: 2 };
 
 const KNOWN_HEADERS = new Set([
   ...EXPORT_FIELDS.map(field => normalizeHeader(field.name)),
@@ -67,7 +69,8 @@ function scoreLayout(layout, headers) {
     'date' in matchColumns(headers, 'weights').columns;
   const penalty =
     listMissingFields(layout).length + (isLogReadAsSnakes ? 2 : 0);
-  return Object.keys(columns).length - penalty;
+  const scores = Object.keys(columns).map(name => FIELD_SCORES[name] ?? 1);
+  return scores.reduce((sum, score) => sum + score, 0) - penalty;
 }
 
 /** Returns the layout of the sheet type that fits `headers` best. */

@@ -56,12 +56,15 @@ function listRecords(history) {
  */
 export async function* generateCsvParts(histories, onProgress) {
   yield Papa.BYTE_ORDER_MARK + Papa.unparse([HEADERS]) + LINE_BREAK;
-  const records = histories.flatMap(listRecords);
-  for (let start = 0; start < records.length; start += BATCH_ROW_COUNT) {
-    const rows = records.slice(start, start + BATCH_ROW_COUNT).map(buildRow);
-    yield Papa.unparse(rows, { newline: LINE_BREAK }) + LINE_BREAK;
-    onProgress?.((start + rows.length) / records.length);
-    await yieldToEventLoop();
+  for (const [index, history] of histories.entries()) {
+    const records = listRecords(history);
+    for (let start = 0; start < records.length; start += BATCH_ROW_COUNT) {
+      const rows = records.slice(start, start + BATCH_ROW_COUNT).map(buildRow);
+      yield Papa.unparse(rows, { newline: LINE_BREAK }) + LINE_BREAK;
+      const snakeFraction = (start + rows.length) / records.length;
+      onProgress?.((index + snakeFraction) / histories.length);
+      await yieldToEventLoop();
+    }
   }
 }
 

@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { isKnownHeader } from './columnMatching';
 import { ImportError } from './ImportError';
+import { findUnit } from './units';
+import { splitWords } from './vocabulary';
 
 export const MAX_ROW_COUNT = 300000;
 
@@ -10,6 +12,7 @@ const CHUNK_LENGTH = 256 * 1024;
 const PREVIEW_LENGTH = 32 * 1024;
 const PREVIEW_ROW_COUNT = 30;
 const JSON_OR_MARKUP_PATTERN = /^\s*(\{\s*"|<[?!a-z])/i;
+const UNITLESS_PATTERN = /^(?:[-–%]?|[dmyh]+[-/.:][dmyh\-/.: ]+)$/i;
 
 const isFilled = cell => cell.trim() !== '';
 const countFilledCells = cells => cells.filter(isFilled).length;
@@ -43,16 +46,26 @@ function findDelimiter(text, newline) {
   ).delimiter;
 }
 
+/** Papa reads a quotation mark after padding, as in `a, "b, c"`, as text. */
+function unpadQuotedCells(text, delimiter) {
+  const quotedCellPattern = new RegExp(
+    `(^|[${delimiter}\\r\\n]) *("[^"]*(?:""[^"]*)*")`,
+    'g',
+  );
+  return text.includes(' "') ? text.replace(quotedCellPattern, '$1$2') : text;
+}
+
 /** Resolves to the rows that are not empty, numbered as in a spreadsheet. */
 function parseRows(text, onProgress) {
   // Splitting at \n also reads \r\n and mixed files, since cells are trimmed.
   const newline = /\r\n|\r|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  const delimiter = findDelimiter(text, newline);
   const rows = [];
   let rowCount = 0;
 
   return new Promise((resolve, reject) => {
-    Papa.parse(text, {
-      delimiter: findDelimiter(text, newline),
+    Papa.parse(unpadQuotedCells(text, delimiter), {
+      delimiter,
       newline,
       chunkSize: CHUNK_LENGTH,
       chunk({ data, errors, meta }, parser) {
@@ -95,6 +108,21 @@ function findHeaderIndex(rows) {
   return holdsValues ? -1 : rows.indexOf(row);
 }
 
+/** Moves a row of units under the headers, such as "(oz)", into the headers. */
+function mergeUnitRow({ headers, rows }) {
+  const units = rows[0].cells.map(cell => cell.trim().replace(/[()[\]]/g, ''));
+  const isUnit = text => findUnit(splitWords(text).join('')) !== null;
+  const isUnitRow =
+    rows.length > 1 &&
+    units.some(isUnit) &&
+    units.every(text => isUnit(text) || UNITLESS_PATTERN.test(text));
+  const appendUnit = (header, index) =>
+    isUnit(units[index] ?? '') ? `${header} (${units[index]})` : header;
+  return isUnitRow
+    ? { headers: headers.map(appendUnit), rows: rows.slice(1) }
+    : { headers, rows };
+}
+
 /**
  * Parses `text` to `{ headers, rows: [{ number, cells }] }`, without title
  * rows, empty rows or repeats of the header. An unnamed column has header ''.
@@ -122,7 +150,7 @@ export async function parseTable(text, onProgress) {
   if (rows.length === 0) {
     throw new ImportError('csv.fileErrors.noRows');
   }
-  return { headers, rows };
+  return mergeUnitRow({ headers, rows });
 }
 
 /** Returns the column's header, or its spreadsheet letters if it has none. */

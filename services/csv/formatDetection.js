@@ -30,7 +30,7 @@ async function collectSamples(table, layout, onProgress) {
 
   function collectRow(row) {
     for (const field of dateFields) {
-      const text = reader.readValue(row, field.name);
+      const text = reader.readToken(row, field.name);
       if (text && !STARTS_WITH_YEAR_PATTERN.test(text)) {
         const { dayText } = splitDateTime(text);
         if (!dates.has(dayText)) {
@@ -40,7 +40,7 @@ async function collectSamples(table, layout, onProgress) {
       }
     }
     for (const field of numberFields) {
-      const text = reader.readValue(row, field.name);
+      const text = reader.readToken(row, field.name);
       const columnUnit = text && reader.findStatedUnit(row, field.name);
       const key = `${field.name} ${columnUnit} ${text}`;
       if (text && !numbers.has(key)) {

@@ -3,6 +3,7 @@ import { findUnitInText, GRAMS_PER_UNIT } from './units';
 const QUANTITY_PATTERN = /^([+-]?[\d.,'’\s]*\d[.,]?)\s*([^\d]*)$/;
 const POUNDS_AND_OUNCES_PATTERN =
   /^(\d+)\s*lbs?\.?,?\s*(\d+(?:\.\d+)?)\s*oz\.?$/i;
+const SCIENTIFIC_PATTERN = /^\d+(?:[.,]\d+)?e[+-]?\d+$/i;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const DECIMAL_PATTERN = /^[+-]?\d*([.,])?\d*$/;
 // 1,250.5, 1.250,5, 1 250 and 1'250: the groups use one mark, decimals another.
@@ -41,6 +42,10 @@ export function parseQuantity(text) {
   if (mixedMatch) {
     const value = Number(mixedMatch[1]) * 16 + Number(mixedMatch[2]);
     return { value, unit: 'oz', decimalMark: null, ambiguousMark: null };
+  }
+  if (SCIENTIFIC_PATTERN.test(text)) {
+    const value = Number(text.replace(',', '.'));
+    return { value, unit: null, decimalMark: null, ambiguousMark: null };
   }
   const match = QUANTITY_PATTERN.exec(text);
   const number = match && parseDigits(match[1]);

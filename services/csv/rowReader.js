@@ -13,7 +13,7 @@ import {
 import { ImportError } from './ImportError';
 import { convertToGrams, parseQuantity } from './numberCells';
 import { findUnitInText, GRAMS_PER_UNIT } from './units';
-import { listMainTerms } from './vocabulary';
+import { foldCharacters, listMainTerms } from './vocabulary';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/?a|null|unknown)$/i;
 const ISO_INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
@@ -36,6 +36,12 @@ export function createRowReader(table, { columns }, format) {
     return text === '' || PLACEHOLDER_PATTERN.test(text) ? null : text;
   }
 
+  /** Like readValue, for text that is parsed instead of being stored. */
+  function readToken(row, field) {
+    const text = readValue(row, field);
+    return text && foldCharacters(text);
+  }
+
   function createCellError(reason, row, field, params) {
     return new ImportError(`csv.rowErrors.${reason}`, {
       column: getColumnName(table, columns[field]),
@@ -47,7 +53,7 @@ export function createRowReader(table, { columns }, format) {
   /** Wraps `parseText`, which returns null for text that it cannot read. */
   function defineReader(reason, parseText) {
     return (row, field) => {
-      const text = readValue(row, field);
+      const text = readToken(row, field);
       const value = text && parseText(text, row, field);
       if (text && (value ?? null) === null) {
         throw createCellError(reason, row, field);
@@ -85,7 +91,7 @@ export function createRowReader(table, { columns }, format) {
     if (ISO_INSTANT_PATTERN.test(text) && new Date(text).toJSON() === text) {
       return text;
     }
-    const timeText = readValue(row, 'time');
+    const timeText = readToken(row, 'time');
     if (timeText && !parseTimeOnDate(timeText, '2000-01-01')) {
       throw createCellError('time', row, 'time');
     }
@@ -119,14 +125,14 @@ export function createRowReader(table, { columns }, format) {
       : null;
   }
 
-  function parsePercent(text) {
+  function parsePercent(text, row, field) {
     const quantity = parseQuantity(text);
     if (!quantity || (quantity.unit ?? '%') !== '%') {
       return null;
     }
     // A cell shown as 60% holds 0.6, and some programs save that value.
     const isFraction = !quantity.unit && quantity.value < 1;
-    return isFraction && hasColumn('humidity')
+    return isFraction && field === 'humidity'
       ? roundToDecimals(quantity.value * 100, 1)
       : quantity.value;
   }
@@ -138,8 +144,8 @@ export function createRowReader(table, { columns }, format) {
 
   /** `terms` is a Map from each accepted spelling to its value. */
   function readTerm(row, field, terms) {
-    const text = readValue(row, field);
-    const value = text && terms.get(normalizeText(text));
+    const text = readToken(row, field);
+    const value = text && terms.get(normalizeText(text).replace(/[.!]$/, ''));
     if (value === undefined) {
       const params = { terms: listMainTerms(terms).join(', ') };
       throw createCellError('term', row, field, params);
@@ -152,6 +158,7 @@ export function createRowReader(table, { columns }, format) {
     readCell,
     readText,
     readValue,
+    readToken,
     findStatedUnit,
     createCellError,
     readDate: defineReader('date', parseDate),

@@ -75,8 +75,7 @@ const SHEET_FIELDS = {
     defineField(
       'prey',
       'text',
-      `preytype foodtype feedertype prey food feeder preyitem fooditem meal item
-      type`,
+      `preytype foodtype feedertype prey food feeder preyitem fooditem meal item`,
     ),
     defineField(
       'preySize',

@@ -2,6 +2,7 @@ import { normalizeText } from '../../utils/text';
 import { findGuide, getGuideHabitatFields } from '../guideService';
 import { forEachInBatches } from './forEachInBatches';
 import { buildSnakeFields } from './sheetRows';
+import { foldCharacters } from './vocabulary';
 
 // A file snake is one snake that the file refers to, with its entries. Its
 // choice says what becomes of those entries, and is one of:
@@ -9,7 +10,8 @@ import { buildSnakeFields } from './sheetRows';
 //   { action: 'create', snakeFields, habitatFields }
 //   { action: 'skip' }
 
-const getNameKey = name => normalizeText(name).replace(/\s+/g, ' ');
+const getNameKey = name =>
+  normalizeText(foldCharacters(name)).replace(/\s+/g, ' ');
 
 function getSnakeKey({ snake, type, rowNumber }) {
   if (snake.id !== null) {
@@ -18,7 +20,7 @@ function getSnakeKey({ snake, type, rowNumber }) {
   // In a list of snakes, two rows with one name are two snakes.
   return type === 'snakes'
     ? `row:${rowNumber}`
-    : `name:${snake.name.toLowerCase()}`;
+    : `name:${foldCharacters(snake.name).toLowerCase()}`;
 }
 
 function groupByName(items) {

@@ -21,6 +21,5 @@ export const findUnit = word => UNITS.get(word) ?? null;
 
 /** Returns the unit named anywhere in `text`, such as "Hot side (°F)". */
 export function findUnitInText(text) {
-  const spelledText = text.replace('℉', ' f').replace('℃', ' c');
-  return splitWords(spelledText).map(findUnit).find(Boolean) ?? null;
+  return splitWords(text).map(findUnit).find(Boolean) ?? null;
 }

@@ -1,8 +1,19 @@
 import { normalizeText } from '../../utils/text';
 
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/** Replaces no-break spaces, full-width characters and ℃ by their plain forms. */
+export function foldCharacters(text) {
+  // Hermes calls into the platform for normalize(), so ASCII text skips it.
+  return NON_ASCII_PATTERN.test(text) ? text.normalize('NFKC') : text;
+}
+
 /** Splits "Prey_weightKg (2)" into ['prey', 'weight', 'kg', '2']. */
 export function splitWords(text) {
-  const spacedText = text.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
+  const spacedText = foldCharacters(text).replace(
+    /([a-z]{2})([A-Z])/g,
+    '$1 $2',
+  );
   return normalizeText(spacedText).match(/[a-z0-9]+/g) ?? [];
 }
 
