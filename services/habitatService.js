@@ -1,4 +1,4 @@
-import { roundToHundredths } from '../utils/rounding';
+import { roundToDecimals } from '../utils/numbers';
 import { isBrumating } from './feedingScheduleService';
 
 export const HABITAT_PARAMETERS = [
@@ -37,16 +37,16 @@ export function findLatestValue(readings, readingField) {
 
 /** Both bounds are in range, to a precision of 0.01. */
 export function compareToRange(value, min, max) {
-  if (roundToHundredths(min - value) > 0) {
+  if (roundToDecimals(min - value, 2) > 0) {
     return 'low';
   }
-  return roundToHundredths(value - max) > 0 ? 'high' : 'inRange';
+  return roundToDecimals(value - max, 2) > 0 ? 'high' : 'inRange';
 }
 
 export function isDangerousHeat(parameter, value) {
   return (
     isTemperature(parameter) &&
-    roundToHundredths(value) >= DANGEROUS_HEAT_C[parameter.name]
+    roundToDecimals(value, 2) >= DANGEROUS_HEAT_C[parameter.name]
   );
 }
 

@@ -1,5 +1,5 @@
 import { countDaysBetween, toLocalDate } from '../../utils/dates';
-import { roundToHundredths } from '../../utils/rounding';
+import { roundToDecimals } from '../../utils/numbers';
 import { isBrumating } from '../feedingScheduleService';
 import {
   compareToRange,
@@ -32,7 +32,8 @@ function checkRange({ parameter, value, takenAt }, history) {
   }
   const isLow = comparison === 'low';
   const code = `${parameter.name}${isLow ? 'Low' : 'High'}`;
-  const distance = roundToHundredths(isLow ? min - value : value - max);
+  // Rounding removes floating-point error: 32.3 - 29.3 is exactly 3.
+  const distance = roundToDecimals(isLow ? min - value : value - max, 2);
   const isBelowBrumationMin =
     isLow && isTemperature(parameter) && isBrumating(history.snake);
   const isCritical =

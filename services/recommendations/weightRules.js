@@ -1,12 +1,12 @@
 import { addDays } from '../../utils/dates';
-import { roundToHundredths } from '../../utils/rounding';
+import { roundToDecimals } from '../../utils/numbers';
 
 const RECENT_WINDOW_DAYS = 60;
 const MAX_LOSS_RATIO = 0.1;
 
 function exceedsMaxLoss(earlier, latest) {
   const lossGrams = earlier.grams - latest.grams;
-  return roundToHundredths(lossGrams - earlier.grams * MAX_LOSS_RATIO) > 0;
+  return roundToDecimals(lossGrams - earlier.grams * MAX_LOSS_RATIO, 2) > 0;
 }
 
 /** Finds the heaviest entry from `startDate` on, and the newest before it. */
