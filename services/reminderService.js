@@ -1,4 +1,5 @@
 import { addDays, parseLocalDate, toLocalDate } from '../utils/dates';
+import { compareNames } from '../utils/text';
 import { findEarliestOfferDate } from './feedingScheduleService';
 
 // iOS keeps 64 pending notifications, and the Android library 50.
@@ -51,13 +52,16 @@ export function computeReminderSchedule(summaries, reminderTime, now) {
     earliestOfferDate > firstPossibleDate
       ? earliestOfferDate
       : firstPossibleDate;
+  const summariesByName = [...summaries].sort((first, second) =>
+    compareNames(first.history.snake.name, second.history.snake.name),
+  );
 
   return Array.from({ length: MAX_REMINDER_COUNT }, (_value, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {
       date,
       timestamp: getReminderInstant(date, reminderTime).getTime(),
-      snakeNames: listDueSnakeNames(summaries, date),
+      snakeNames: listDueSnakeNames(summariesByName, date),
     };
   });
 }

@@ -72,6 +72,12 @@ test('each day has one reminder, naming every snake that is due by then', () => 
   ]);
 });
 
+test('the snakes are named in name order', () => {
+  const summaries = [buildFedSummary('BP-10', 20), buildFedSummary('BP-2', 7)];
+
+  expect(computeSchedule(summaries)[0].snakeNames).toEqual(['BP-2', 'BP-10']);
+});
+
 test('the schedule has 50 reminders, even when the due date is 60 days away', () => {
   const summary = buildSummary('Ember', {
     habitat: { feedIntervalDays: 60 },
