@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useConfirm } from '../hooks/useConfirm';
 import {
@@ -8,9 +9,10 @@ import {
   loadCollection,
 } from '../store/collectionThunks';
 import { selectLoadStatus } from '../store/selectors';
-import { showErrorToast } from './toast';
+import { SPACING } from '../theme/metrics';
 import Button from './Button';
 import Notice from './Notice';
+import { showErrorToast } from './toast';
 
 /** Offers the ways to recover while stored data is unreadable. */
 export default function StorageBanner() {
@@ -50,18 +52,22 @@ export default function StorageBanner() {
       title={t('backup.damaged.title')}
       message={t('backup.damaged.message')}
     >
-      <Button
-        isCompact
-        label={t('common.tryAgain')}
-        isBusy={isReloading}
-        onPress={reloadCollection}
-      />
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('backup.restore.title')}
-        onPress={() => navigation.navigate('Restore')}
-      />
+      <View style={styles.buttons}>
+        <Button
+          isCompact
+          label={t('common.tryAgain')}
+          isBusy={isReloading}
+          onPress={reloadCollection}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('backup.restore.title')}
+          onPress={() => navigation.navigate('Restore')}
+          style={styles.button}
+        />
+      </View>
       <Button
         isCompact
         variant="destructive"
@@ -71,3 +77,13 @@ export default function StorageBanner() {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  button: { flexGrow: 1 },
+});

@@ -70,7 +70,7 @@ export default function RecoveryScreen({ error, resetErrorBoundary }) {
             color="textMuted"
             style={styles.details}
           >
-            {t('backup.recovery.details', { details: String(error) })}
+            {String(error)}
           </AppText>
         </EmptyState>
       </ScrollContent>

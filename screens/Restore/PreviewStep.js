@@ -55,6 +55,9 @@ export default function PreviewStep({
     >
       {hasFailed && renderNotice('critical', 'failed')}
       {!backup.isComplete && renderNotice('warn', 'incomplete')}
+      {isReplacing
+        ? renderNotice('warn', 'replaces')
+        : renderNotice('ok', 'nothingReplaced')}
       <RowGroup>
         <ListRow
           icon="save-outline"
@@ -65,9 +68,6 @@ export default function PreviewStep({
         />
         <CountTable backup={backup} phoneRecords={records} />
       </RowGroup>
-      {isReplacing
-        ? renderNotice('warn', 'replaces')
-        : renderNotice('ok', 'nothingReplaced')}
       <Button
         variant="text"
         label={t('backup.restore.chooseAnother')}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import ProgressBar from '../../components/ProgressBar';
+import { useColors } from '../../hooks/useColors';
 import StepFrame from './StepFrame';
 
 const STEP_ICONS = {
@@ -8,8 +10,10 @@ const STEP_ICONS = {
   restoring: 'refresh-outline',
 };
 
+/** Reading the file and the commit report no progress, so 0 shows a spinner. */
 export default function ProgressStep({ step, progress }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const title = t(`backup.restore.${step}Title`);
 
   return (
@@ -19,7 +23,16 @@ export default function ProgressStep({ step, progress }) {
         title={title}
         message={t(`backup.restore.${step}Message`)}
       >
-        <ProgressBar label={title} progress={progress} />
+        {progress > 0 ? (
+          <ProgressBar label={title} progress={progress} />
+        ) : (
+          <ActivityIndicator
+            accessible
+            role="progressbar"
+            aria-label={title}
+            color={colors.accent}
+          />
+        )}
       </EmptyState>
     </StepFrame>
   );

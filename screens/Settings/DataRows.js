@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
+import { showErrorToast, showInfoToast } from '../../components/toast';
 import { useBackup } from '../../hooks/useBackup';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,7 +13,7 @@ import {
   selectSettings,
 } from '../../store/selectors';
 import { countDaysBetween, toLocalDate } from '../../utils/dates';
-import { showErrorToast, showInfoToast } from '../../components/toast';
+import DeleteAllRow from './DeleteAllRow';
 import TaskRow from './TaskRow';
 
 function describeLastBackup(lastBackupAt, { t, today, formatDate }) {
@@ -56,59 +57,64 @@ export default function DataRows() {
       : describeLastBackup(lastBackupAt, formatter);
   }
 
-  // Each of these four tasks deletes the temporary file of any other one.
+  // Every other task here deletes the temporary file of a running one.
   const isBusy = csvExport.isExporting || backup.isBackingUp;
 
   return (
-    <RowGroup>
-      {archivedCount > 0 && (
-        <ListRow
-          icon="archive-outline"
-          title={t('settings.archived.title')}
-          subtitle={t('settings.archived.count', { count: archivedCount })}
-          hasChevron
-          onPress={() => navigation.navigate('ArchivedSnakes')}
-        />
-      )}
-      <TaskRow
-        icon="share-outline"
-        title={t('settings.export.title')}
-        subtitle={t(
-          backup.hasSnakes
-            ? 'settings.export.subtitle'
-            : 'settings.export.nothing',
+    <>
+      <RowGroup>
+        {archivedCount > 0 && (
+          <ListRow
+            icon="archive-outline"
+            title={t('settings.archived.title')}
+            subtitle={t('settings.archived.count', { count: archivedCount })}
+            hasChevron
+            onPress={() => navigation.navigate('ArchivedSnakes')}
+          />
         )}
-        isDisabled={!backup.hasSnakes || backup.isBackingUp}
-        isRunning={csvExport.isExporting}
-        progress={csvExport.progress}
-        progressLabel={t('settings.export.progress')}
-        onPress={() => csvExport.exportCsv()}
-      />
-      <ListRow
-        icon="download-outline"
-        title={t('settings.import.title')}
-        subtitle={t('settings.import.subtitle')}
-        hasChevron
-        isDisabled={isBusy}
-        onPress={() => navigation.navigate('Import')}
-      />
-      <TaskRow
-        icon="save-outline"
-        title={t('backup.save.title')}
-        subtitle={getBackupSubtitle()}
-        isDisabled={!backup.hasSnakes || csvExport.isExporting}
-        isRunning={backup.isBackingUp}
-        progress={backup.progress}
-        progressLabel={t('backup.save.progress')}
-        onPress={backup.startBackup}
-      />
-      <ListRow
-        icon="refresh-outline"
-        title={t('backup.restore.title')}
-        hasChevron
-        isDisabled={isBusy}
-        onPress={() => navigation.navigate('Restore')}
-      />
-    </RowGroup>
+        <TaskRow
+          icon="share-outline"
+          title={t('settings.export.title')}
+          subtitle={t(
+            backup.hasSnakes
+              ? 'settings.export.subtitle'
+              : 'settings.export.nothing',
+          )}
+          isDisabled={!backup.hasSnakes || backup.isBackingUp}
+          isRunning={csvExport.isExporting}
+          progress={csvExport.progress}
+          progressLabel={t('settings.export.progress')}
+          onPress={() => csvExport.exportCsv()}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('settings.import.title')}
+          subtitle={t('settings.import.subtitle')}
+          hasChevron
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <TaskRow
+          icon="save-outline"
+          title={t('backup.save.title')}
+          subtitle={getBackupSubtitle()}
+          isDisabled={!backup.hasSnakes || csvExport.isExporting}
+          isRunning={backup.isBackingUp}
+          progress={backup.progress}
+          progressLabel={t('backup.save.progress')}
+          onPress={backup.startBackup}
+        />
+        <ListRow
+          icon="refresh-outline"
+          title={t('backup.restore.title')}
+          hasChevron
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <DeleteAllRow isDisabled={isBusy} />
+      </RowGroup>
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import ListRow from '../../components/ListRow';
+import { showErrorToast, showInfoToast } from '../../components/toast';
 import { useConfirm } from '../../hooks/useConfirm';
 import { deleteAllData } from '../../store/collectionThunks';
-import { showErrorToast, showInfoToast } from '../../components/toast';
 
-export default function DeleteAllRow() {
+export default function DeleteAllRow({ isDisabled }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -29,6 +29,7 @@ export default function DeleteAllRow() {
       icon="trash-outline"
       title={t('settings.deleteAll.title')}
       isDestructive
+      isDisabled={isDisabled}
       onPress={confirmAndDelete}
     />
   );

@@ -6,7 +6,6 @@ import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
 import AboutCard from './AboutCard';
 import DataRows from './DataRows';
-import DeleteAllRow from './DeleteAllRow';
 import ReminderRows from './ReminderRows';
 import TemperatureUnitRow from './TemperatureUnitRow';
 
@@ -30,9 +29,6 @@ export default function SettingsScreen() {
         </RowGroup>
         <SectionTitle>{t('settings.yourData')}</SectionTitle>
         <DataRows />
-        <RowGroup>
-          <DeleteAllRow />
-        </RowGroup>
         <SectionTitle>{t('settings.about.title')}</SectionTitle>
         <AboutCard />
       </ScrollContent>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ListRow from '../../components/ListRow';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -6,6 +7,7 @@ import { useSave } from '../../hooks/useSave';
 import { TEMPERATURE_UNITS } from '../../services/recordTypes';
 import { updateSettings } from '../../store/collectionThunks';
 import { selectSettings } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
 
 const UNIT_OPTIONS = TEMPERATURE_UNITS.map(unit => ({
   value: unit,
@@ -24,6 +26,7 @@ export default function TemperatureUnitRow() {
   return (
     <ListRow
       icon="thermometer"
+      style={styles.row}
       title={t('settings.temperatureUnit')}
       trailing={
         <SegmentedControl
@@ -31,8 +34,14 @@ export default function TemperatureUnitRow() {
           options={UNIT_OPTIONS}
           value={tempUnit}
           onChange={saveUnit}
+          style={styles.control}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  control: { minWidth: '36%' },
+});

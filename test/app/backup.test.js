@@ -107,6 +107,20 @@ test('a second tap during a backup starts no other', async () => {
   expect(exportStore.writeFile).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  /^Export CSV/,
+  /^Import CSV/,
+  /^Restore a backup/,
+  /^Delete all data/,
+])('a running backup disables %s', async name => {
+  const { photoStore } = await openSettings();
+  photoStore.readPhoto.mockReturnValue(new Promise(() => {}));
+
+  await pressBackUp();
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
 test('Back up is disabled without snakes', async () => {
   await openSettings({ histories: [] });
 

@@ -84,7 +84,7 @@ describe('Try again', () => {
   });
 });
 
-describe(DISCARD_LABEL, () => {
+describe('Continue without the damaged records', () => {
   test('removes the banner and keeps the readable snake', async () => {
     await renderDamagedApp();
 

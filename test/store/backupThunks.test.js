@@ -7,7 +7,7 @@ import {
 import { loadCollection } from '../../store/collectionThunks';
 import { createAppStore } from '../../store/createAppStore';
 import { selectSettings, selectSnapshot } from '../../store/selectors';
-import { buildHistory, buildSnapshot } from '../builders';
+import { buildHistory, buildSnapshot, buildWeight } from '../builders';
 import {
   buildPickedFile,
   createFakeDeviceServices,
@@ -27,9 +27,9 @@ const NEW_PHOTOS = {
 const options = { onProgress: () => {} };
 
 /** Creates a loaded store with one snake, whose photo is `old.jpg`. */
-async function createLoadedStore() {
+async function createLoadedStore({ weights } = {}) {
   const repository = createFakeRepository(
-    buildSnapshot([buildHistory({ snake: { photoUri: 'old.jpg' } })]),
+    buildSnapshot([buildHistory({ snake: { photoUri: 'old.jpg' }, weights })]),
   );
   const deviceServices = createFakeDeviceServices();
   deviceServices.photoStore.photos.set('old.jpg', OLD_PHOTO);
@@ -61,6 +61,19 @@ describe('saveBackup', () => {
     expect(selectSettings(store.getState()).lastBackupAt).toBe(
       backup.createdAt,
     );
+  });
+
+  test('saves a restorable, incomplete backup when two records share an id', async () => {
+    const weight = buildWeight();
+    const { store, documentPicker } = await createLoadedStore({
+      weights: [weight, weight],
+    });
+
+    await store.dispatch(saveBackup(options));
+
+    expect(
+      await readBackupText(documentPicker.savedFiles[0].text),
+    ).toMatchObject({ isComplete: false, records: { weights: [weight] } });
   });
 
   test('deletes its temporary file when saving fails', async () => {
