@@ -23,7 +23,7 @@ export default function MealFields({ form }) {
         choices={PREY_STAGES}
         choicesKey="logs.preyStages"
       />
-      <FieldRow>
+      <FieldRow minColumnWidth={150}>
         <NumberField
           form={form}
           name="preyGrams"
