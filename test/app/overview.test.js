@@ -1,5 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 import { fillFields, press, pressButton } from '../actions';
 import {
   buildFeeding,
@@ -9,6 +8,7 @@ import {
   getDateDaysAgo,
 } from '../builders';
 import { advanceTime, renderApp } from '../renderApp';
+import { changeAppState } from '../support/changeAppState';
 
 const buildNamedHistory = (name, { warmC = 30, ...snake } = {}) =>
   buildHistory({
@@ -133,15 +133,10 @@ test('status is recomputed at local midnight', async () => {
 });
 
 test('status is recomputed on return to the foreground', async () => {
-  AppState.addEventListener.mockClear();
   await renderApp({ histories: [buildDueTodayHistory()] });
 
   jest.setSystemTime(new Date(2026, 5, 17, 9));
-  await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    );
-  });
+  await changeAppState('active');
 
   expect(screen.getByText('Feeding overdue')).toBeVisible();
 });
