@@ -35,6 +35,7 @@ export default function FileSnakeRow({ fileSnake, onPress }) {
         species: snake && formatSpecies(snake),
       })
     : describeQuestion(t, fileSnake);
+  const rowCount = translateCount(formatter, 'csv.counts.rows', entries.length);
 
   return (
     <ListRow
@@ -48,7 +49,7 @@ export default function FileSnakeRow({ fileSnake, onPress }) {
       title={choice?.snakeFields?.name ?? (name || t('csv.snakes.unnamed.row'))}
       subtitle={joinDetails(
         status,
-        translateCount(formatter, 'csv.counts.rows', entries.length),
+        (entries.length > 1 || !status) && rowCount,
       )}
       trailing={
         !choice && <Chip tone="warn" label={t('csv.snakes.undecided')} />

@@ -24,7 +24,6 @@ export default function ReviewStep({ step, isSaving, onImport, onRestart }) {
         accessible
         title={t('csv.review.row', { rowNumber: item.rowNumber })}
         subtitle={t(item.key, item.params)}
-        subtitleLineCount={5}
       />
     </GroupedCell>
   );

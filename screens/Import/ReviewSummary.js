@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListRow from '../../components/ListRow';
+import { LOG_APPEARANCE } from '../../components/logTypes';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import SectionTitle from '../../components/SectionTitle';
@@ -11,28 +12,27 @@ import {
   describeAdditions,
   describeColumn,
   describeCounts,
+  describeDetails,
   translateCount,
 } from './importText';
 import StepHeading from './StepHeading';
 
-const TYPE_ICONS = {
-  snakes: 'albums-outline',
-  habitats: 'home-outline',
-  readings: 'thermometer-outline',
-  weights: 'scale-outline',
-  feedings: 'restaurant-outline',
-  sheds: 'sync-outline',
-  healthNotes: 'medkit-outline',
-};
+const OTHER_ICONS = { snakes: 'albums', habitats: 'home' };
 
-function CountSection({ title, counts }) {
+function CountSection({ title, counts, detailsByType }) {
   return (
     counts.length > 0 && (
       <>
         <SectionTitle>{title}</SectionTitle>
         <RowGroup>
           {counts.map(({ type, text }) => (
-            <ListRow key={type} icon={TYPE_ICONS[type]} title={text} />
+            <ListRow
+              key={type}
+              icon={LOG_APPEARANCE[type]?.icon ?? OTHER_ICONS[type]}
+              title={text}
+              subtitle={detailsByType?.[type]}
+              subtitleLineCount={3}
+            />
           ))}
         </RowGroup>
       </>
@@ -49,6 +49,10 @@ export default function ReviewSummary({ textKey, sheet, plan }) {
     () => listIgnoredColumns(table, layout),
     [table, layout],
   );
+  const detailsByType = useMemo(
+    () => describeDetails(formatter, plan),
+    [formatter, plan],
+  );
   const assumptions = Object.entries(plan.assumptionCounts).map(
     ([name, count]) =>
       translateCount(formatter, `csv.review.assumptions.${name}`, count),
@@ -63,6 +67,7 @@ export default function ReviewSummary({ textKey, sheet, plan }) {
       <CountSection
         title={t('csv.review.added')}
         counts={describeAdditions(formatter, plan)}
+        detailsByType={detailsByType}
       />
       {assumptions.length > 0 && (
         <Notice

@@ -1,5 +1,6 @@
 import { getColumnName } from '../../services/csv/csvTable';
-import { LOG_TYPES } from '../../services/recordTypes';
+import { LOG_DATE_FIELDS, LOG_TYPES } from '../../services/recordTypes';
+import { toLocalDate } from '../../utils/dates';
 
 /** Translates a plural `key` whose text shows the count as {{number}}. */
 export function translateCount({ t, formatNumber }, key, count, params) {
@@ -31,4 +32,25 @@ export function describeAdditions(formatter, { records }) {
   );
   counts.habitats -= counts.snakes;
   return describeCounts(formatter, counts);
+}
+
+function describePeriod({ formatDateRange }, type, logs) {
+  const values = logs.map(log => log[LOG_DATE_FIELDS[type]]);
+  const bounds = [
+    values.reduce((first, value) => (value < first ? value : first)),
+    values.reduce((last, value) => (value > last ? value : last)),
+  ];
+  const dates = type === 'readings' ? bounds.map(toLocalDate) : bounds;
+  return formatDateRange(...dates);
+}
+
+/** Returns, by record type, the names or the period of what `plan` adds. */
+export function describeDetails(formatter, { records }) {
+  const periods = LOG_TYPES.filter(type => records[type].length > 0).map(
+    type => [type, describePeriod(formatter, type, records[type])],
+  );
+  return {
+    snakes: records.snakes.map(snake => snake.name).join(', '),
+    ...Object.fromEntries(periods),
+  };
 }

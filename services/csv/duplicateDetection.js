@@ -29,6 +29,7 @@ const CONTENT_KEYS = {
 const getContentKey = (type, log) => CONTENT_KEYS[type](log).join('|');
 
 export const haveSameContent = (type, firstLog, secondLog) =>
+  firstLog.snakeId === secondLog.snakeId &&
   getContentKey(type, firstLog) === getContentKey(type, secondLog);
 
 /**

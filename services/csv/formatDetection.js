@@ -41,9 +41,12 @@ async function collectSamples(table, layout, onProgress) {
     }
     for (const field of numberFields) {
       const text = reader.readToken(row, field.name);
-      const columnUnit = text && reader.findStatedUnit(row, field.name);
+      if (!text) {
+        continue;
+      }
+      const columnUnit = reader.findStatedUnit(row, field.name);
       const key = `${field.name} ${columnUnit} ${text}`;
-      if (text && !numbers.has(key)) {
+      if (!numbers.has(key)) {
         const quantity = parseQuantity(text);
         const unit = quantity?.unit ?? columnUnit;
         numbers.set(key, quantity && { ...quantity, unit, text, row, field });

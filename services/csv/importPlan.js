@@ -14,7 +14,15 @@ function skipEntry({ plan }, { rowNumber }, { key, params }) {
   plan.skippedRows.push({ rowNumber, key, params });
 }
 
-function createSnake({ plan, now }, fileSnake) {
+function addHabitat({ plan, habitatIds }, fields, snakeId) {
+  // A copied row repeats an id, which would replace another snake's habitat.
+  const id = fields.id && !habitatIds.has(fields.id) ? fields.id : createId();
+  habitatIds.add(id);
+  plan.records.habitats.push({ ...fields, id, snakeId });
+}
+
+function createSnake(state, fileSnake) {
+  const { plan, now } = state;
   const { snakeFields, habitatFields } = fileSnake.choice;
   const snake = {
     createdAt: now.toISOString(),
@@ -23,11 +31,7 @@ function createSnake({ plan, now }, fileSnake) {
     id: fileSnake.id ?? createId(),
   };
   plan.records.snakes.push(snake);
-  plan.records.habitats.push({
-    id: createId(),
-    ...habitatFields,
-    snakeId: snake.id,
-  });
+  addHabitat(state, habitatFields, snake.id);
   return snake.id;
 }
 
@@ -58,12 +62,13 @@ function planSnakeRow({ plan }, entry, { snakeId, isNew }) {
   }
 }
 
-function planHabitatRow({ plan, historiesById }, entry, { snakeId, isNew }) {
+function planHabitatRow(state, entry, { snakeId, isNew }) {
+  const { plan, historiesById } = state;
   const lacksHabitat =
     historiesById.get(snakeId)?.habitat === null &&
     !plan.records.habitats.some(habitat => habitat.snakeId === snakeId);
   if (lacksHabitat) {
-    plan.records.habitats.push({ ...entry.record, snakeId });
+    addHabitat(state, entry.record, snakeId);
   } else if (!isNew) {
     increment(plan.duplicateCounts, 'habitats');
   }
@@ -125,10 +130,11 @@ async function indexStoredLogs(histories) {
   return logsById;
 }
 
-async function findRepeatedIds(rows) {
+async function findRepeatedIds(fileSnakes) {
+  const entries = fileSnakes.flatMap(fileSnake => fileSnake.entries);
   const seenIds = new Set();
   const repeatedIds = new Set();
-  await forEachInBatches(rows, ({ entry: { record } }) =>
+  await forEachInBatches(entries, ({ record }) =>
     (seenIds.has(record.id) ? repeatedIds : seenIds).add(record.id),
   );
   return repeatedIds;
@@ -151,22 +157,25 @@ export async function planImport(
     assumptionCounts: {},
     skippedRows: [...skippedRows],
   };
-  const rows = fileSnakes.flatMap(fileSnake => {
-    const target = resolveSnake({ plan, now, tempUnit }, fileSnake);
-    return fileSnake.entries.map(entry => ({ entry, target }));
-  });
   const historiesById = new Map(
     histories.map(history => [history.snake.id, history]),
   );
   const historiesInShed = histories.filter(({ sheds }) => findOpenShed(sheds));
   const state = {
     plan,
+    now,
+    tempUnit,
     historiesById,
+    habitatIds: new Set(histories.map(({ habitat }) => habitat?.id)),
     logsById: await indexStoredLogs(histories),
-    repeatedIds: await findRepeatedIds(rows),
+    repeatedIds: await findRepeatedIds(fileSnakes),
     claimStoredLog: createDuplicateFinder(historiesById),
     snakeIdsInShed: new Set(historiesInShed.map(({ snake }) => snake.id)),
   };
+  const rows = fileSnakes.flatMap(fileSnake => {
+    const target = resolveSnake(state, fileSnake);
+    return fileSnake.entries.map(entry => ({ entry, target }));
+  });
 
   function planRow({ entry, target }) {
     if (target.error) {

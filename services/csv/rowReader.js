@@ -17,6 +17,7 @@ import { foldCharacters, listMainTerms } from './vocabulary';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/?a|null|unknown)$/i;
 const ISO_INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
+const LONG_TEXT_PATTERN = /^([^]{40})[^]+$/;
 const MIDNIGHT_PATTERN = /^00:00(?![:\d.]*[1-9])/;
 
 /**
@@ -38,14 +39,15 @@ export function createRowReader(table, { columns }, format) {
 
   /** Like readValue, for text that is parsed instead of being stored. */
   function readToken(row, field) {
-    const text = readValue(row, field);
+    // Most cells of an export are empty, so they are dismissed first.
+    const text = row.cells[columns[field]] ? readValue(row, field) : null;
     return text && foldCharacters(text);
   }
 
   function createCellError(reason, row, field, params) {
     return new ImportError(`csv.rowErrors.${reason}`, {
       column: getColumnName(table, columns[field]),
-      text: readText(row, field),
+      text: readText(row, field).replace(LONG_TEXT_PATTERN, '$1…'),
       ...params,
     });
   }

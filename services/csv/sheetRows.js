@@ -78,8 +78,10 @@ function readOutcome(reader, row) {
   if (reader.hasColumn('refused')) {
     return 'accepted';
   }
-  // Without an outcome column, keepers write "refused" in place of the prey.
-  const text = `${reader.readText(row, 'prey')} ${readNotes(reader, row)}`;
+  // Without an outcome column, keepers write "refused" by the prey or start the
+  // notes with it. Later words may be about another day: "ate after refusing".
+  const [firstNoteWord] = readNotes(reader, row).split(/\s/);
+  const text = `${reader.readText(row, 'prey')} ${firstNoteWord}`;
   if (/\bregurg/i.test(text)) {
     return 'regurgitated';
   }

@@ -13,7 +13,16 @@ import { foldCharacters } from './vocabulary';
 const getNameKey = name =>
   normalizeText(foldCharacters(name)).replace(/\s+/g, ' ');
 
-function getSnakeKey({ snake, type, rowNumber }) {
+/** A row that was copied and given another name no longer means its snake id. */
+function getRowSnake({ snake }, namesById) {
+  const name = namesById.get(snake.id) ?? snake.name;
+  const isRenamed =
+    snake.name !== name &&
+    ![getNameKey(name), ''].includes(getNameKey(snake.name));
+  return isRenamed ? { ...snake, id: null } : snake;
+}
+
+function getSnakeKey(snake, { type, rowNumber }) {
   if (snake.id !== null) {
     return `id:${snake.id}`;
   }
@@ -47,15 +56,23 @@ function mergeNamedRows(groups) {
 }
 
 async function groupEntries(entries) {
+  const snakeRows = entries.filter(
+    ({ type, snake }) => type === 'snakes' && snake.id,
+  );
+  // Reversed, so that the first row of a repeated id gives the name.
+  const namesById = new Map(
+    snakeRows.reverse().map(({ snake }) => [snake.id, snake.name]),
+  );
   const groups = new Map();
   await forEachInBatches(entries, entry => {
-    const key = getSnakeKey(entry);
+    const snake = getRowSnake(entry, namesById);
+    const key = getSnakeKey(snake, entry);
     if (!groups.has(key)) {
-      groups.set(key, { key, ...entry.snake, entries: [] });
+      groups.set(key, { key, ...snake, entries: [] });
     }
     const group = groups.get(key);
     group.entries.push(entry);
-    group.speciesText ||= entry.snake.speciesText;
+    group.speciesText ||= snake.speciesText;
   });
   return mergeNamedRows([...groups.values()]);
 }

@@ -66,6 +66,12 @@ test('the review lists a skipped row with its number and reason, before any writ
   expect(getRecords().feedings).toEqual([]);
 });
 
+test('the review shows the period that the new records cover', async () => {
+  await openSample('feedings-us.csv', buildNamedHistories('Atlas', 'Pepper'));
+
+  expect(screen.getByText('4–18 Jan')).toBeVisible();
+});
+
 describe('a sheet of animals', () => {
   async function openAnimalsWithGuideForPrism() {
     const app = await openSample('animals.csv');

@@ -206,6 +206,20 @@ describe('after a spreadsheet saved it again', () => {
     expect(records.weights[0].id).not.toBe(histories[0].weights[0].id);
   });
 
+  test('rows copied under another name make a second snake with its own ids', async () => {
+    const histories = [buildHistory({ weights: [buildWeight()] })];
+    const text = await exportAndEdit(histories, rows => [
+      ...rows,
+      ...rows.map(row => ({ ...row, snake_name: 'Cinder' })),
+    ]);
+
+    const { records } = await importCsvText(text, { histories });
+
+    expect(records.snakes).toMatchObject([{ name: 'Cinder' }]);
+    expect(records.weights).toMatchObject([{ snakeId: records.snakes[0].id }]);
+    expect(records.habitats[0].id).not.toBe(histories[0].habitat.id);
+  });
+
   test('a row typed with only a name goes to the snake of that name', async () => {
     const text = await exportAndEdit([buildHistory()], rows => [
       ...rows,

@@ -29,6 +29,8 @@ describe('a sheet of feedings', () => {
     ['Outcome', 'regurge', 'regurgitated'],
     ['Refused', 'yes', 'refused'],
     ['Refused', '', 'accepted'],
+    ['Notes', 'Refused in blue', 'refused'],
+    ['Notes', 'Ate after refusing twice', 'accepted'],
     ['Ate,Regurgitated', 'yes,x', 'regurgitated'],
   ])('%s: %s is %s', async (headers, cells, outcome) => {
     const { records } = await importFeeding(headers, cells);
