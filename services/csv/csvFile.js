@@ -3,7 +3,7 @@ import { ImportError } from './ImportError';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-/** An export of 200,000 records takes about 40 MB. */
+/** An export of 200,000 records takes about 30 MB. */
 export const MAX_FILE_MEGABYTES = 60;
 
 /** Resolves to the table in a picked `file`, or rejects with ImportError. */

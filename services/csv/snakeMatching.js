@@ -36,7 +36,9 @@ function groupByName(items) {
   const groups = new Map();
   for (const item of items) {
     const nameKey = getNameKey(item.name);
-    groups.set(nameKey, [...(groups.get(nameKey) ?? []), item]);
+    const group = groups.get(nameKey) ?? [];
+    group.push(item);
+    groups.set(nameKey, group);
   }
   return groups;
 }
