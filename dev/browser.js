@@ -48,6 +48,12 @@ async function emulateSafeArea(page, viewport) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+// The page's clock reads about noon, so its date cannot change during a run.
+function getMiddayTimeZone() {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
 /** Creates a phone-like page with empty storage. Closing it deletes the storage. */
 async function createPhonePage(
   browser,
@@ -55,6 +61,7 @@ async function createPhonePage(
 ) {
   const page = await browser.newPage({
     locale: 'en-GB',
+    timezoneId: getMiddayTimeZone(),
     viewport,
     ...contextOptions,
   });

@@ -21,7 +21,9 @@ function showStartupError(message) {
 
 async function showBuildError(bundleUrl) {
   const response = await fetch(bundleUrl);
-  showStartupError((await response.json()).message);
+  const { message } = await response.json();
+  // The lines after the first hold a code frame with terminal color codes.
+  showStartupError(message.split('\n')[0]);
 }
 
 function loadBundle() {
