@@ -43,6 +43,8 @@ async function startPreview() {
   const injectFault = getQueryChoice('fault', FAULTS);
   injectFault?.({ storage, deviceServices });
 
+  // The screen timings measure start-up from this mark.
+  performance.mark('app-start');
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
