@@ -36,6 +36,13 @@ export function deletePhoto(name) {
   return deleteIfPresent(getPath(name));
 }
 
-export function deleteAllPhotos() {
-  return deleteIfPresent(getDirectory());
+/** Also deletes photos that no readable record names. */
+export async function deletePhotosExcept(keptNames) {
+  await createLocalOnlyDirectory(getDirectory());
+  const entries = await RNFS.readDir(getDirectory());
+  await Promise.all(
+    entries
+      .filter(({ name }) => !keptNames.includes(name))
+      .map(({ name }) => deletePhoto(name)),
+  );
 }

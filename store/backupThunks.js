@@ -90,16 +90,12 @@ export const restoreBackup =
   (backup, { onProgress }) =>
   async (dispatch, getState, { deviceServices }) => {
     const { notifications, photoStore } = deviceServices;
-    const deletePhotos = names =>
-      ignoreFailures(names.map(name => photoStore.deletePhoto(name)));
     const reminderTime = await resolveReminderTime(
       backup.settings.reminderTime,
       notifications,
     );
-    const oldPhotoNames = selectSnapshot(getState()).records.snakes.flatMap(
-      snake => snake.photoUri ?? [],
-    );
     const photoNamesBySnakeId = new Map();
+    const listNewPhotoNames = () => [...photoNamesBySnakeId.values()];
 
     try {
       for (const { snakeId, base64 } of backup.photos) {
@@ -120,8 +116,10 @@ export const restoreBackup =
         }),
       );
     } catch (error) {
-      await deletePhotos([...photoNamesBySnakeId.values()]);
+      await ignoreFailures(
+        listNewPhotoNames().map(name => photoStore.deletePhoto(name)),
+      );
       throw error;
     }
-    await deletePhotos(oldPhotoNames);
+    await ignoreFailures([photoStore.deletePhotosExcept(listNewPhotoNames())]);
   };

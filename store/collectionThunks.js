@@ -55,7 +55,7 @@ export const deleteAllData = () =>
       settings: DEFAULT_SETTINGS,
     });
     await Promise.allSettled([
-      photoStore.deleteAllPhotos(),
+      photoStore.deletePhotosExcept([]),
       exportStore.deleteFiles(),
     ]);
   });

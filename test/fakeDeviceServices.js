@@ -40,7 +40,11 @@ function createFakePhotoStore() {
     deletePhoto: jest.fn(async name => {
       photos.delete(name);
     }),
-    deleteAllPhotos: jest.fn(async () => photos.clear()),
+    deletePhotosExcept: jest.fn(async keptNames => {
+      [...photos.keys()]
+        .filter(name => !keptNames.includes(name))
+        .forEach(name => photos.delete(name));
+    }),
   };
 }
 

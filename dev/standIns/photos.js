@@ -47,9 +47,12 @@ export async function loadPhotoStore(storage) {
       await storage.removeItem(name);
       photos.delete(name);
     },
-    async deleteAllPhotos() {
-      await storage.clear();
-      photos.clear();
+    async deletePhotosExcept(keptNames) {
+      const names = [...photos.keys()].filter(
+        name => !keptNames.includes(name),
+      );
+      await storage.removeMany(names);
+      names.forEach(name => photos.delete(name));
     },
   };
 }

@@ -38,6 +38,22 @@ test('a new export deletes the earlier one', async () => {
   expect(listFiles()).toEqual([`${EXPORT_DIRECTORY}/b.csv`]);
 });
 
+test('a deletion requested during a write waits for it', async () => {
+  let deletion;
+  let textBeforeDeletion;
+  async function* generateParts() {
+    yield 'first,';
+    deletion = deleteFiles();
+    yield 'second';
+    textBeforeDeletion = await readExport('a.csv');
+  }
+
+  await writeFile('a.csv', generateParts());
+  await deletion;
+
+  expect(textBeforeDeletion).toBe('first,second');
+});
+
 test('the URI of an export is percent-encoded', async () => {
   expect(await writeFile('BP #2.csv', ['text'])).toEqual({
     fileName: 'BP #2.csv',

@@ -69,14 +69,22 @@ test('deleting a missing photo resolves', async () => {
 test('deleting all photos leaves none', async () => {
   const name = await photoStore.writePhoto(BASE64);
 
-  await photoStore.deleteAllPhotos();
+  await photoStore.deletePhotosExcept([]);
 
   expect(await photoStore.readPhoto(name)).toBeNull();
 });
 
+test('deletePhotosExcept keeps the named photos', async () => {
+  const name = await photoStore.writePhoto(BASE64);
+
+  await photoStore.deletePhotosExcept([name]);
+
+  expect(await photoStore.readPhoto(name)).toBe(BASE64);
+});
+
 test('a recreated photo directory is excluded from iCloud', async () => {
   await photoStore.writePhoto(BASE64);
-  await photoStore.deleteAllPhotos();
+  await photoStore.deletePhotosExcept([]);
 
   await photoStore.writePhoto(BASE64);
 

@@ -137,9 +137,18 @@ describe('restoreBackup', () => {
     expect(photoStore.photos.has('old.jpg')).toBe(false);
   });
 
+  test('deletes a photo that no readable snake names', async () => {
+    const { store, photoStore } = await createLoadedStore();
+    photoStore.photos.set('orphan.jpg', OLD_PHOTO);
+
+    await store.dispatch(restoreBackup(await buildBackup(), options));
+
+    expect(photoStore.photos.has('orphan.jpg')).toBe(false);
+  });
+
   test('succeeds when an old photo cannot be deleted', async () => {
     const { store, repository, photoStore } = await createLoadedStore();
-    photoStore.deletePhoto.mockRejectedValue(new Error('Busy'));
+    photoStore.deletePhotosExcept.mockRejectedValue(new Error('Busy'));
 
     await store.dispatch(restoreBackup(await buildBackup(), options));
 

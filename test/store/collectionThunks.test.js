@@ -123,12 +123,12 @@ describe('deleteAllData', () => {
   test('deletes the exports even when the photos cannot be deleted', async () => {
     const app = await launchStore(history);
     const { photoStore, exportStore } = app.deviceServices;
-    photoStore.deleteAllPhotos.mockRejectedValue(new Error());
+    photoStore.deletePhotosExcept.mockRejectedValue(new Error());
     exportStore.deleteFiles.mockClear();
 
     await app.dispatch(deleteAllData());
 
-    expect(photoStore.deleteAllPhotos).toHaveBeenCalled();
+    expect(photoStore.deletePhotosExcept).toHaveBeenCalled();
     expect(exportStore.deleteFiles).toHaveBeenCalled();
   });
 
@@ -139,7 +139,7 @@ describe('deleteAllData', () => {
     await expect(app.dispatch(deleteAllData())).rejects.toThrow(StorageError);
 
     expect(
-      app.deviceServices.photoStore.deleteAllPhotos,
+      app.deviceServices.photoStore.deletePhotosExcept,
     ).not.toHaveBeenCalled();
   });
 });
