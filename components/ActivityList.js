@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 import { useFormatter } from '../hooks/useFormatter';
 import { describeLog } from '../services/logText';
 import { selectRecentActivity } from '../store/selectors';
-import { toLocalDate } from '../utils/dates';
 import AnimatedRow from './AnimatedRow';
 import AppText from './AppText';
 import Card from './Card';
@@ -13,22 +12,10 @@ import EmptyState from './EmptyState';
 import LogRow from './LogRow';
 import { LOG_APPEARANCE } from './logTypes';
 
-function formatEventTime(
-  type,
-  record,
-  { today, formatTime, formatRelativeDate },
-) {
-  if (type !== 'readings') {
-    return formatRelativeDate(
-      record.date ?? record.endDate ?? record.startDate,
-    );
-  }
-  const date = toLocalDate(record.takenAt);
-  return date === today ? formatTime(record.takenAt) : formatRelativeDate(date);
-}
-
-const ActivityRow = memo(function ActivityRow({ type, record, snake }) {
+const ActivityRow = memo(function ActivityRow({ type, record, snake, date }) {
   const formatter = useFormatter();
+  const { today, formatTime, formatRelativeDate } = formatter;
+  const showsTime = type === 'readings' && date === today;
   return (
     <LogRow
       type={type}
@@ -38,7 +25,7 @@ const ActivityRow = memo(function ActivityRow({ type, record, snake }) {
       subtitle={describeLog(type, record, formatter)}
       trailing={
         <AppText variant="secondary" color="textMuted" style={styles.time}>
-          {formatEventTime(type, record, formatter)}
+          {showsTime ? formatTime(record.takenAt) : formatRelativeDate(date)}
         </AppText>
       }
     />

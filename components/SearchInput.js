@@ -6,6 +6,9 @@ import InputText from './form/InputText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
+/** A shorter list of snakes to pick from needs no search. */
+export const SEARCH_MIN_SNAKE_COUNT = 8;
+
 export default function SearchInput({ value, onChange, autoFocus = false }) {
   const { t } = useTranslation();
 

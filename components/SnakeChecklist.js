@@ -8,14 +8,12 @@ import {
 import { SPACING } from '../theme/metrics';
 import { joinDetails } from '../utils/joinDetails';
 import ChoicePill from './ChoicePill';
-import EmptyState from './EmptyState';
+import NoSearchMatches from './NoSearchMatches';
 import GroupedCell from './GroupedCell';
 import Icon from './Icon';
 import ListRow from './ListRow';
-import SearchInput from './SearchInput';
+import SearchInput, { SEARCH_MIN_SNAKE_COUNT } from './SearchInput';
 import SnakeAvatar from './SnakeAvatar';
-
-const SEARCH_MIN_SNAKE_COUNT = 8;
 
 /** Picks any of `snakes`, one by one or by rack. It fills its parent. */
 export default function SnakeChecklist({ snakes, selectedIds, onChange }) {
@@ -96,13 +94,7 @@ export default function SnakeChecklist({ snakes, selectedIds, onChange }) {
       data={visibleSnakes}
       renderItem={renderSnake}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title={t('common.search.emptyTitle')}
-          message={t('common.search.emptyMessage')}
-        />
-      }
+      ListEmptyComponent={<NoSearchMatches />}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

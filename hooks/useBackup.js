@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_BACKUP_MEGABYTES } from '../services/backup/backupFormat';
 import { saveBackup } from '../store/backupThunks';
 import { selectHistories } from '../store/selectors';
+import { useExclusiveTask } from './useExclusiveTask';
 
 const OUTCOME_TONES = {
   saved: 'ok',
@@ -23,19 +24,13 @@ export function useBackup({ onOutcome }) {
   const dispatch = useDispatch();
   const hasSnakes = useSelector(state => selectHistories(state).length > 0);
   const [progress, setProgress] = useState(null);
-  // State would be stale for a second tap in the same frame.
-  const isLocked = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function startBackup() {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
+  async function runBackup() {
     setProgress(0);
     const outcome = await dispatch(
       saveBackup({ onProgress: setProgress }),
     ).catch(error => (error.code === 'tooLarge' ? 'tooLarge' : 'failed'));
-    isLocked.current = false;
     setProgress(null);
 
     if (outcome !== 'cancelled') {
@@ -48,5 +43,10 @@ export function useBackup({ onOutcome }) {
     }
   }
 
-  return { startBackup, hasSnakes, isBackingUp: progress !== null, progress };
+  return {
+    startBackup: () => runExclusively(runBackup),
+    hasSnakes,
+    isBackingUp: progress !== null,
+    progress,
+  };
 }

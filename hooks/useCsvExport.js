@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { shareCsvExport } from '../store/csvThunks';
 import { selectLoadStatus } from '../store/selectors';
 import { showErrorToast } from '../components/toast';
 import { useConfirm } from './useConfirm';
+import { useExclusiveTask } from './useExclusiveTask';
 
 /**
  * `exportCsv(snakeId)` shares one snake's records, or all without `snakeId`.
@@ -15,14 +16,9 @@ export function useCsvExport() {
   const store = useStore();
   const confirm = useConfirm();
   const [progress, setProgress] = useState(null);
-  // State would be stale for a second tap in the same frame.
-  const isLocked = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function exportCsv(snakeId) {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
+  async function runExport(snakeId) {
     try {
       const isComplete = selectLoadStatus(store.getState()) === 'ready';
       if (isComplete || (await confirm('csv.export.incomplete'))) {
@@ -34,10 +30,13 @@ export function useCsvExport() {
     } catch {
       showErrorToast(t('csv.export.failed'));
     } finally {
-      isLocked.current = false;
       setProgress(null);
     }
   }
 
-  return { exportCsv, isExporting: progress !== null, progress: progress ?? 0 };
+  return {
+    exportCsv: snakeId => runExclusively(() => runExport(snakeId)),
+    isExporting: progress !== null,
+    progress: progress ?? 0,
+  };
 }

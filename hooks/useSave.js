@@ -1,8 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { selectLoadStatus } from '../store/selectors';
 import { showErrorToast } from '../components/toast';
+import { useExclusiveTask } from './useExclusiveTask';
 
 /**
  * `save(write)` awaits the async function `write` and resolves to whether it
@@ -12,32 +13,27 @@ export function useSave() {
   const { t } = useTranslation();
   const store = useStore();
   const [isSaving, setIsSaving] = useState(false);
-  // State would be stale for a second tap in the same frame.
-  const isLocked = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   const save = useCallback(
-    async write => {
-      if (isLocked.current) {
-        return false;
-      }
-      isLocked.current = true;
-      setIsSaving(true);
-      try {
-        await write();
-        return true;
-      } catch (error) {
-        const isDamaged = selectLoadStatus(store.getState()) === 'damaged';
-        const failureKey = isDamaged
-          ? 'common.saveRefused'
-          : 'common.saveFailed';
-        showErrorToast(t(error.messageKey ?? failureKey));
-        return false;
-      } finally {
-        isLocked.current = false;
-        setIsSaving(false);
-      }
-    },
-    [store, t],
+    write =>
+      runExclusively(async () => {
+        setIsSaving(true);
+        try {
+          await write();
+          return true;
+        } catch (error) {
+          const isDamaged = selectLoadStatus(store.getState()) === 'damaged';
+          const failureKey = isDamaged
+            ? 'common.saveRefused'
+            : 'common.saveFailed';
+          showErrorToast(t(error.messageKey ?? failureKey));
+          return false;
+        } finally {
+          setIsSaving(false);
+        }
+      }),
+    [runExclusively, store, t],
   );
 
   return { save, isSaving };

@@ -95,7 +95,7 @@ export const selectStatusCounts = createSelector(
   }),
 );
 
-/** The newest events of the active snakes, as `{ type, record, snake }`. */
+/** The newest events of the active snakes, as `{ type, record, snake, date }`. */
 export const selectRecentActivity = createSelector(
   [selectActiveHistories, selectHistoriesById],
   (histories, historiesById) =>
@@ -109,5 +109,5 @@ export const selectRecentActivity = createSelector(
       )
       .sort(compareEventsNewestFirst)
       .slice(0, RECENT_EVENT_COUNT)
-      .map(({ type, record, snake }) => ({ type, record, snake })),
+      .map(({ type, record, snake, date }) => ({ type, record, snake, date })),
 );

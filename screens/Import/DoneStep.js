@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import IconBadge from '../../components/IconBadge';
+import SuccessState from '../../components/SuccessState';
 import ScrollContent from '../../components/ScrollContent';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeAdditions } from './importText';
@@ -32,15 +31,7 @@ export default function DoneStep({ step: { plan }, onRestart }) {
   return (
     <StepFrame announcement={t('csv.done.title')} footer={footer}>
       <ScrollContent>
-        <EmptyState
-          illustration={
-            <IconBadge
-              icon="checkmark-circle"
-              size={88}
-              color="okText"
-              background="okBackground"
-            />
-          }
+        <SuccessState
           title={t('csv.done.title')}
           message={t('csv.done.message', { records })}
         />

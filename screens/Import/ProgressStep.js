@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import ProgressBar from '../../components/ProgressBar';
+import ProgressState from '../../components/ProgressState';
 import ScrollContent from '../../components/ScrollContent';
 import StepFrame from './StepFrame';
 
@@ -11,13 +10,12 @@ export default function ProgressStep({ task }) {
   return (
     <StepFrame announcement={title}>
       <ScrollContent>
-        <EmptyState
+        <ProgressState
           icon="document-text-outline"
           title={title}
           message={t('csv.progress.message')}
-        >
-          <ProgressBar label={title} progress={task.progress} />
-        </EmptyState>
+          progress={task.progress}
+        />
       </ScrollContent>
     </StepFrame>
   );

@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux';
 import GroupedCell from '../../components/GroupedCell';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
-import SearchInput from '../../components/SearchInput';
+import SearchInput, {
+  SEARCH_MIN_SNAKE_COUNT,
+} from '../../components/SearchInput';
 import SectionTitle from '../../components/SectionTitle';
 import SnakeAvatar from '../../components/SnakeAvatar';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,8 +14,6 @@ import { createSnakeMatcher } from '../../services/collectionService';
 import { selectHistories } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
-
-const SEARCH_MIN_SNAKE_COUNT = 8;
 
 /** Offers to create `fileSnake`, leave it out, or match it to a stored snake. */
 export default function SnakeOptions({ fileSnake, onCreate, onMatch, onSkip }) {

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import NoSearchMatches from '../../components/NoSearchMatches';
 import GroupedCell from '../../components/GroupedCell';
-import SearchInput from '../../components/SearchInput';
+import SearchInput, {
+  SEARCH_MIN_SNAKE_COUNT,
+} from '../../components/SearchInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createSnakeMatcher } from '../../services/collectionService';
 import { SPACING } from '../../theme/metrics';
@@ -12,8 +14,6 @@ import FileSnakeRow from './FileSnakeRow';
 import SnakeChoiceSheet from './SnakeChoiceSheet';
 import StepFrame from './StepFrame';
 import StepHeading from './StepHeading';
-
-const SEARCH_MIN_SNAKE_COUNT = 8;
 
 const isUndecided = fileSnake => fileSnake.choice === null;
 
@@ -106,13 +106,7 @@ export default function SnakesStep({ step: { draft }, onChange, onNext }) {
         data={visibleSnakes}
         renderItem={renderSnake}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('common.search.emptyTitle')}
-            message={t('common.search.emptyMessage')}
-          />
-        }
+        ListEmptyComponent={<NoSearchMatches />}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

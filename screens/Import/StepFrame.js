@@ -1,30 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import StepScreen from '../../components/StepScreen';
 
-/** Steps replace each other without navigation, so each has an `announcement`. */
-export default function StepFrame({ announcement, footer, children }) {
+export default function StepFrame(stepProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('csv.title')}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={footer}
-    >
-      {children}
-    </Screen>
-  );
+  return <StepScreen title={t('csv.title')} {...stepProps} />;
 }

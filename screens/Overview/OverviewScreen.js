@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ActivityList from '../../components/ActivityList';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import NoSearchMatches from '../../components/NoSearchMatches';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
@@ -75,17 +75,13 @@ export default function OverviewScreen({ navigation }) {
     </View>
   );
   const noMatches = (
-    <EmptyState
-      icon="search"
-      title={t('common.search.emptyTitle')}
-      message={t('overview.noMatches')}
-    >
+    <NoSearchMatches message={t('overview.noMatches')}>
       <Button
         variant="text"
         label={t('overview.showAll')}
         onPress={() => changeFilter(NO_FILTER)}
       />
-    </EmptyState>
+    </NoSearchMatches>
   );
 
   return (

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import IconBadge from '../../components/IconBadge';
+import SuccessState from '../../components/SuccessState';
 import Notice from '../../components/Notice';
 import { selectSettings } from '../../store/selectors';
 import StepFrame from './StepFrame';
@@ -26,15 +25,7 @@ export default function DoneStep({ snakeCount, hadReminders }) {
         />
       }
     >
-      <EmptyState
-        illustration={
-          <IconBadge
-            icon="checkmark-circle"
-            size={88}
-            color="okText"
-            background="okBackground"
-          />
-        }
+      <SuccessState
         title={title}
         message={t('backup.restore.doneMessage', { count: snakeCount })}
       >
@@ -45,7 +36,7 @@ export default function DoneStep({ snakeCount, hadReminders }) {
             message={t('backup.restore.remindersOff.message')}
           />
         )}
-      </EmptyState>
+      </SuccessState>
     </StepFrame>
   );
 }

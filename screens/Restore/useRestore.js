@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { BackupError } from '../../services/backup/BackupError';
 import { openBackup, restoreBackup } from '../../store/backupThunks';
 
@@ -17,17 +18,7 @@ export function useRestore() {
   const dispatch = useDispatch();
   const { documentPicker } = useDeviceServices();
   const [state, setState] = useState({ step: 'intro' });
-  // State would be stale for a second tap in the same frame.
-  const isLocked = useRef(false);
-
-  const runExclusively = task => async () => {
-    if (!isLocked.current) {
-      isLocked.current = true;
-      await task().finally(() => {
-        isLocked.current = false;
-      });
-    }
-  };
+  const runExclusively = useExclusiveTask();
 
   async function chooseFile() {
     const onProgress = progress => setState({ step: 'reading', progress });
@@ -68,7 +59,7 @@ export function useRestore() {
 
   return {
     state,
-    chooseFile: runExclusively(chooseFile),
-    startRestore: runExclusively(startRestore),
+    chooseFile: () => runExclusively(chooseFile),
+    startRestore: () => runExclusively(startRestore),
   };
 }

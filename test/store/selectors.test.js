@@ -166,9 +166,19 @@ describe('recent activity', () => {
     const app = await launchStore(history);
 
     expect(app.select(selectRecentActivity)).toEqual([
-      { type: 'weights', record: history.weights[0], snake },
-      { type: 'sheds', record: history.sheds[0], snake },
-      { type: 'readings', record: history.readings[0], snake },
+      {
+        type: 'weights',
+        record: history.weights[0],
+        snake,
+        date: '2026-06-14',
+      },
+      { type: 'sheds', record: history.sheds[0], snake, date: '2026-06-13' },
+      {
+        type: 'readings',
+        record: history.readings[0],
+        snake,
+        date: '2026-06-12',
+      },
     ]);
   });
 

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
+
+/** Steps replace each other without navigation, so each has an `announcement`. */
+export default function StepScreen({ title, announcement, footer, children }) {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}
