@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
