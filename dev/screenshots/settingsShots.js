@@ -50,7 +50,19 @@ module.exports = [
     },
   },
   { name: 'settings-empty', prepare: page => selectTab(page, 'Settings') },
-  { name: 'settings-reminders', scenario: 'demo', prepare: enableReminders },
+  {
+    name: 'settings-reminders-time',
+    scenario: 'demo',
+    prepare: enableReminders,
+  },
+  {
+    name: 'settings-reminders',
+    scenario: 'demo',
+    async prepare(page) {
+      await enableReminders(page);
+      await pressButton(page, 'Done');
+    },
+  },
   {
     name: 'settings-reminders-denied',
     scenario: 'demo',

@@ -25,6 +25,7 @@ const FEEDINGS_FILE = createFile(
 async function openRestorePreview(page) {
   await chooseBackupFile(page, await saveBackup(page));
   await findControl(page, 'button', 'Restore this backup').waitFor();
+  await findText(page, 'Backup saved').waitFor({ state: 'hidden' });
 }
 
 async function openImportQuestions(page) {

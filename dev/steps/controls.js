@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 // A string `name` matches a whole accessible name, a RegExp any part of it.
 
 const findControl = (scope, role, name) =>
@@ -35,7 +37,14 @@ async function pickDate(page, label, value) {
   await pressButton(findSheet(page), 'Done');
 }
 
-/** Presses `buttonName` and answers the file chooser with a path or a payload. */
+/** Returns a file for chooseFile. `content` is a string or bytes. */
+const createFile = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+
+/** Presses `buttonName` and answers the file chooser with `file` or a path. */
 async function chooseFile(page, buttonName, file) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -44,13 +53,14 @@ async function chooseFile(page, buttonName, file) {
   await chooser.setFiles(file);
 }
 
-/** Presses `buttonName` and returns the path of the file that it downloads. */
+/** Presses `buttonName` and returns the file that it downloads. */
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressButton(page, buttonName),
   ]);
-  return download.path();
+  const content = fs.readFileSync(await download.path());
+  return createFile(download.suggestedFilename(), content);
 }
 
 /** Scrolls the content under the middle of the window by `distance` pixels. */
@@ -76,6 +86,7 @@ async function swipeRow(page, row) {
 module.exports = {
   answerConfirmation,
   chooseFile,
+  createFile,
   downloadFile,
   fillFields,
   findControl,

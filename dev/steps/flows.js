@@ -1,5 +1,6 @@
 const {
   chooseFile,
+  createFile,
   downloadFile,
   fillFields,
   findControl,
@@ -72,7 +73,7 @@ async function deleteBySwipe(page, row) {
 
 const openFeedingDay = page => pressButton(page, /^Feeding day/);
 
-/** Backs up from Settings and returns the path of the file. */
+/** Backs up from Settings and returns the file. */
 async function saveBackup(page) {
   await selectTab(page, 'Settings');
   return downloadFile(page, /^Back up/);
@@ -94,13 +95,6 @@ async function chooseImportFile(page, file) {
   await chooseFile(page, 'Choose file', file);
 }
 
-/** Returns a payload for the file chooser. `content` is a string or bytes. */
-const createFile = (name, content) => ({
-  name,
-  mimeType: 'application/octet-stream',
-  buffer: Buffer.from(content),
-});
-
 /** Returns a PNG file for the photo picker: a picture of the page itself. */
 const createPhotoFile = async page =>
   createFile('photo.png', await page.screenshot());
@@ -109,7 +103,6 @@ module.exports = {
   chooseBackupFile,
   chooseImportFile,
   completeAddSnake,
-  createFile,
   createPhotoFile,
   deleteBySwipe,
   fillSnakeStep,

@@ -1,5 +1,4 @@
 const assert = require('node:assert/strict');
-const fs = require('node:fs');
 const { test } = require('node:test');
 const {
   answerConfirmation,
@@ -108,11 +107,9 @@ test('a shared history holds only that snake', async () => {
   await openSnake(page, 'Ember');
   await pressButton(page, 'More options');
 
-  const text = fs.readFileSync(
-    await downloadFile(page, 'Share history'),
-    'utf8',
-  );
+  const file = await downloadFile(page, 'Share history');
 
+  const text = file.buffer.toString();
   assert.match(text, /Ember/);
   assert.doesNotMatch(text, /Monty/);
 });

@@ -1,5 +1,4 @@
 const assert = require('node:assert/strict');
-const fs = require('node:fs');
 const path = require('node:path');
 const { test } = require('node:test');
 const {
@@ -27,8 +26,7 @@ async function exportCsv(page) {
   return downloadFile(page, /^Export CSV/);
 }
 
-const readLines = filePath =>
-  fs.readFileSync(filePath, 'utf8').trimEnd().split('\n');
+const readLines = file => file.buffer.toString().trimEnd().split('\n');
 
 async function confirmImport(page) {
   await pressButton(page, 'Import');
@@ -38,10 +36,10 @@ async function confirmImport(page) {
 test('a backup of 130,000 records restores whole on a fresh install', async () => {
   const source = await openOfflinePage('large');
   const expectedLines = readLines(await exportCsv(source));
-  const backupPath = await saveBackup(source);
+  const backupFile = await saveBackup(source);
   const target = await openOfflinePage();
 
-  await chooseBackupFile(target, backupPath);
+  await chooseBackupFile(target, backupFile);
   await pressButton(target, 'Restore this backup');
   await expectText(target, '150 snakes are back');
   await target.context().setOffline(false);
@@ -57,21 +55,21 @@ test('a backup of 130,000 records restores whole on a fresh install', async () =
 
 test('a truncated backup is refused', async () => {
   const page = await openOfflinePage('demo');
-  const backup = fs.readFileSync(await saveBackup(page));
+  const { name, buffer } = await saveBackup(page);
 
   await chooseBackupFile(
     page,
-    createFile('backup', backup.subarray(0, backup.length / 2)),
+    createFile(name, buffer.subarray(0, buffer.length / 2)),
   );
 
   await expectText(page, 'This backup is cut short');
 });
 
 test('an export imports on a fresh install', async () => {
-  const exportPath = await exportCsv(await openOfflinePage('demo'));
+  const exportFile = await exportCsv(await openOfflinePage('demo'));
   const page = await openOfflinePage();
 
-  await chooseImportFile(page, exportPath);
+  await chooseImportFile(page, exportFile);
   await confirmImport(page);
 
   await expectText(page, '4 of 7 snakes need attention');
