@@ -66,21 +66,13 @@ async function appendRecords(plan, type, chunks, newRecords) {
  * `{ records, text }`, and `applyPlan` adopts the plan once those are stored.
  */
 export function createChunkedDocument(type, chunks = []) {
-  // Built by the first change, because start-up does not need it.
-  let chunkIndexesById = null;
-
-  function buildIndex() {
-    chunkIndexesById = new Map();
-    chunks.forEach((records, chunkIndex) =>
-      records.forEach(record => chunkIndexesById.set(record.id, chunkIndex)),
-    );
-  }
+  const chunkIndexesById = new Map();
+  chunks.forEach((records, chunkIndex) =>
+    records.forEach(record => chunkIndexesById.set(record.id, chunkIndex)),
+  );
 
   async function planChange(putRecords, removedRecords) {
     assertUniqueIds(type, putRecords);
-    if (chunkIndexesById === null) {
-      buildIndex();
-    }
     const isStored = record => chunkIndexesById.has(record?.id);
     const edits = putRecords.filter(isStored);
     edits.forEach(record => serializeRecord(type, record)); // Validates.

@@ -1,13 +1,16 @@
 import {
   areValidRecords,
+  isObject,
   isValidRecord,
   isValidSettings,
 } from '../services/recordShapes';
 import {
   DEFAULT_SETTINGS,
+  LOG_TYPES,
   RECORD_TYPES,
   SCHEMA_VERSION,
 } from '../services/recordTypes';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { createChunkedDocument } from './chunkedDocument';
 import { listChunkKeys, SETTINGS_KEY } from './keys';
 
@@ -41,20 +44,69 @@ export const isNewerVersion = settings =>
   Number.isInteger(settings?.schemaVersion) &&
   settings.schemaVersion > SCHEMA_VERSION;
 
-async function readChunk(storage, type, key) {
-  const value = await readJson(storage, key);
-  if (!Array.isArray(value)) {
-    return { key, records: [], isIntact: false };
+/** Resolves to `{ key, value }` for each chunk, keyed by record type. */
+async function readChunks(storage, storedKeys) {
+  const chunksByType = {};
+  for (const type of RECORD_TYPES) {
+    chunksByType[type] = await Promise.all(
+      listChunkKeys(type, storedKeys).map(async key => ({
+        key,
+        value: await readJson(storage, key),
+      })),
+    );
   }
-  if (areValidRecords(type, value)) {
-    return { key, records: value, isIntact: true };
-  }
-  const records = value.filter(record => isValidRecord(type, record));
-  return { key, records, isIntact: false };
+  return chunksByType;
 }
 
-/** Reads every key on its own, so one failure does not hide the other keys. */
-export async function readStorage(storage) {
+const isIntact = (type, value) =>
+  Array.isArray(value) && areValidRecords(type, value);
+
+/**
+ * Returns the records after checking those that the first screen shows: the
+ * snakes, the habitats and each log's last chunk. Returns null on any damage.
+ */
+function getEarlyRecords(chunksByType) {
+  const records = {};
+  for (const type of RECORD_TYPES) {
+    const values = chunksByType[type].map(chunk => chunk.value);
+    const checkedValues = LOG_TYPES.includes(type) ? values.slice(-1) : values;
+    records[type] = [].concat(...values);
+    if (
+      !records[type].every(isObject) ||
+      !checkedValues.every(value => isIntact(type, value))
+    ) {
+      return null;
+    }
+  }
+  return records;
+}
+
+/** Returns the valid records of each chunk, and reports the damaged chunks. */
+async function checkChunks(type, chunks, markDamaged) {
+  const recordsByChunk = [];
+  for (const { key, value } of chunks) {
+    if (chunks.length > 1) {
+      await yieldToEventLoop();
+    }
+    if (isIntact(type, value)) {
+      recordsByChunk.push(value);
+    } else {
+      const records = Array.isArray(value)
+        ? value.filter(record => isValidRecord(type, record))
+        : [];
+      markDamaged(key, records);
+      recordsByChunk.push(records);
+    }
+  }
+  return recordsByChunk;
+}
+
+/**
+ * Reads every key on its own, so one failure does not hide the other keys.
+ * Checking every record costs more than parsing it, so `onEarlyResult` gets a
+ * load result before the older logs are checked, unless damage is found first.
+ */
+export async function readStorage(storage, onEarlyResult) {
   let storedKeys;
   try {
     storedKeys = await storage.getAllKeys();
@@ -80,16 +132,22 @@ export async function readStorage(storage) {
     }
   }
 
+  const chunksByType = await readChunks(storage, storedKeys);
+  if (onEarlyResult && contents.status === 'ready') {
+    const records = getEarlyRecords(chunksByType);
+    if (records) {
+      onEarlyResult({
+        status: 'ready',
+        records,
+        settings: contents.settings ?? DEFAULT_SETTINGS,
+      });
+    }
+  }
+
   for (const type of RECORD_TYPES) {
-    const chunks = await Promise.all(
-      listChunkKeys(type, storedKeys).map(key => readChunk(storage, type, key)),
-    );
-    chunks
-      .filter(chunk => !chunk.isIntact)
-      .forEach(chunk => markDamaged(chunk.key, chunk.records));
     contents.documents[type] = createChunkedDocument(
       type,
-      chunks.map(chunk => chunk.records),
+      await checkChunks(type, chunksByType[type], markDamaged),
     );
   }
   return contents;

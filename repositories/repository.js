@@ -152,9 +152,9 @@ export function createRepository(storage) {
   const commit = changes => enqueueWithContents(() => writeChanges(changes));
 
   return {
-    load: () =>
+    load: onEarlyResult =>
       enqueueTask(async () => {
-        contents = await readStorage(storage);
+        contents = await readStorage(storage, onEarlyResult);
         return getLoadResult();
       }),
     list: (type, snakeId) =>

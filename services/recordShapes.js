@@ -41,7 +41,7 @@ const isInstant = matches(
 );
 const isPhotoName = matches(/^[A-Za-z0-9_-]+\.jpg$/);
 
-const isObject = value => typeof value === 'object' && value !== null;
+export const isObject = value => typeof value === 'object' && value !== null;
 
 /** A shape lists each field with its check, `isValid(fieldValue, object)`. */
 const defineShape = checksByField =>
@@ -158,7 +158,7 @@ export function isValidRecord(type, record) {
 }
 
 /**
- * Equals `isValidRecord` for each of `records`. Start-up checks every stored
+ * Equals `isValidRecord` for each of `records`. Loading checks every stored
  * record, and going field by field takes about half the time without a JIT.
  */
 export function areValidRecords(type, records) {

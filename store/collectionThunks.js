@@ -29,10 +29,18 @@ export const loadCollection = () =>
   createWriteThunk(async context => {
     const { dispatch, getState, repository, deviceServices } = context;
     const isLaunch = selectLoadStatus(getState()) === 'loading';
-    showCollection(dispatch, await repository.load());
-    if (isLaunch) {
-      await Promise.allSettled([deviceServices.exportStore.deleteFiles()]);
+    if (!isLaunch) {
+      showCollection(dispatch, await repository.load());
+      return;
     }
+    const result = await repository.load(earlyResult =>
+      showCollection(dispatch, earlyResult),
+    );
+    // The result differs from an early one only when it is not 'ready'.
+    if (selectLoadStatus(getState()) !== result.status) {
+      showCollection(dispatch, result);
+    }
+    await Promise.allSettled([deviceServices.exportStore.deleteFiles()]);
   });
 
 /** Throws StorageError, and discards nothing, if it finds further damage. */
