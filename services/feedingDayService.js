@@ -1,5 +1,5 @@
 import { getDefaultMeal } from './feedingScheduleService';
-import { PREY_STAGES, PREY_TYPES } from './recordTypes';
+import { totalMeals } from './mealTotals';
 
 // A summary is { history, recommendations, feedingSchedule } for one snake. A
 // draft holds the keeper's unsaved input; `choices` and `meals` are keyed by
@@ -75,22 +75,13 @@ export function replaceAddedIds(draft, addedIds) {
 const isSkipped = (summary, draft) =>
   draft.choices[getSnakeId(summary)] === 'skipped';
 
-/** Totals the prey of the snakes that are not skipped, by type and stage. */
-export function countPreyToThaw(summaries, draft) {
-  const totals = PREY_TYPES.flatMap(preyType =>
-    PREY_STAGES.map(preyStage => ({ preyType, preyStage, preyCount: 0 })),
+/** Totals the prey of the snakes that are not skipped. */
+export const countPreyToThaw = (summaries, draft) =>
+  totalMeals(
+    summaries
+      .filter(summary => !isSkipped(summary, draft))
+      .map(summary => getMeal(summary, draft)),
   );
-  for (const summary of summaries.filter(item => !isSkipped(item, draft))) {
-    const { preyType, preyStage, preyCount } = getMeal(summary, draft);
-    // Other prey is displayed without a stage, so it has a single total.
-    const totalStage = preyType === 'other' ? 'other' : preyStage;
-    const total = totals.find(
-      item => item.preyType === preyType && item.preyStage === totalStage,
-    );
-    total.preyCount += preyCount;
-  }
-  return totals.filter(total => total.preyCount > 0);
-}
 
 /** Returns the feeding fields, with `snakeId`, of each snake that was offered food. */
 export function listFeedingEntries(summaries, draft, date) {

@@ -6,10 +6,16 @@ import { SPACING } from '../../theme/metrics';
 import { joinUnbrokenDetails } from './joinUnbrokenDetails';
 
 export default function ThawCard({ totals }) {
-  const { t, formatPrey } = useFormatter();
-  const descriptions = totals.map(total =>
-    formatPrey(total, { alwaysCount: true }),
-  );
+  const { t, formatPrey, formatGramsRange } = useFormatter();
+  const descriptions = totals.map(total => {
+    const prey = formatPrey(total, { alwaysCount: true });
+    return total.minGrams
+      ? t('feedingDay.sizedPrey', {
+          prey,
+          range: formatGramsRange(total.minGrams, total.maxGrams),
+        })
+      : prey;
+  });
 
   return (
     <Card style={styles.card}>

@@ -152,6 +152,21 @@ describe('countPreyToThaw', () => {
     ]);
   });
 
+  test('totals large prey by size', () => {
+    const summaries = [250, 60, 90].map(preyGrams =>
+      buildDueSummary(`BP-${preyGrams}`, {
+        preyType: 'rat',
+        preyStage: 'adult',
+        preyGrams,
+      }),
+    );
+
+    expect(countPreyToThaw(summaries, EMPTY_DRAFT)).toMatchObject([
+      { preyCount: 2, minGrams: 60, maxGrams: 90 },
+      { preyCount: 1, minGrams: 250, maxGrams: 250 },
+    ]);
+  });
+
   test('leaves out a skipped snake', () => {
     const draft = buildDraft({ choices: { Ember: 'skipped' } });
 
