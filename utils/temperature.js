@@ -15,12 +15,22 @@ export function toDisplayTemperature(celsius, unit) {
 /** Converts a difference between two temperatures, which has no offset. */
 export function toDisplayDifference(celsius, unit) {
   const value = unit === 'F' ? celsius * FAHRENHEIT_PER_CELSIUS : celsius;
-  return roundToDecimals(value, 1);
+  // A difference that advice reports must not be shown as 0.
+  return roundToDecimals(value, 1) || roundToDecimals(value, 2);
 }
 
-/** Two decimals in °C are enough to restore any one-decimal value in °F. */
+/**
+ * Prefers one decimal in °C when that reads back as `value`, so that a limit of
+ * 28.3 °C and the 82.9 °F shown for it are equal. Two decimals restore any
+ * other one-decimal value in °F.
+ */
 export function toCelsius(value, unit) {
-  return unit === 'F'
-    ? roundToDecimals((value - FREEZING_POINT_F) / FAHRENHEIT_PER_CELSIUS, 2)
-    : value;
+  if (unit === 'C') {
+    return value;
+  }
+  const celsius = (value - FREEZING_POINT_F) / FAHRENHEIT_PER_CELSIUS;
+  const shortCelsius = roundToDecimals(celsius, 1);
+  return toDisplayTemperature(shortCelsius, unit) === value
+    ? shortCelsius
+    : roundToDecimals(celsius, 2);
 }

@@ -6,6 +6,7 @@ const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+([.,]\d{1,2})?$/;
 const THOUSANDS_SEPARATOR_PATTERN = /[.,\s](?=\d{3})/g;
 
+const WEIGHT_FIELDS = ['grams', 'preyGrams'];
 const TEMPERATURE_FIELDS = [
   'warmC',
   'coolC',
@@ -19,12 +20,12 @@ const TEMPERATURE_FIELDS = [
  * Parses typed `text`, with a decimal point or comma, to { value, error }.
  * `value` is null for blank text and NaN for text that has an error.
  */
-export function parseNumberInput(text) {
+export function parseNumberInput(text, { canReachThousands = true } = {}) {
   const trimmedText = text.trim();
   if (trimmedText === '') {
     return { value: null, error: null };
   }
-  if (THOUSANDS_PATTERN.test(trimmedText)) {
+  if (canReachThousands && THOUSANDS_PATTERN.test(trimmedText)) {
     const number = trimmedText.replace(THOUSANDS_SEPARATOR_PATTERN, '');
     return { value: NaN, error: createError('thousandsSeparator', { number }) };
   }
@@ -58,7 +59,9 @@ function parseNumberValue(fieldName, text, { original, tempUnit }) {
   if (text === formatNumberInput(fieldName, originalValue, tempUnit)) {
     return { value: originalValue, error: null };
   }
-  const { value, error } = parseNumberInput(text);
+  const { value, error } = parseNumberInput(text, {
+    canReachThousands: WEIGHT_FIELDS.includes(fieldName),
+  });
   const isTemperature =
     value !== null && TEMPERATURE_FIELDS.includes(fieldName);
   return { value: isTemperature ? toCelsius(value, tempUnit) : value, error };

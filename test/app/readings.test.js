@@ -209,3 +209,24 @@ describe('one reading for several snakes', () => {
     expect(screen.queryByRole('button', { name: /^Snakes: / })).toBeNull();
   });
 });
+
+test('a reading equal to the limit shown in °F is in range', async () => {
+  await renderApp({
+    histories: [buildHistory({ habitat: { warmMinC: 28.3 } })],
+    settings: { tempUnit: 'F' },
+  });
+  await openSnake();
+  await pressButton('Log reading');
+
+  await saveReading({ 'Warm side': '82.9' });
+
+  expect(screen.getByTestId('status-ring-ok')).toBeVisible();
+});
+
+test('a temperature with three decimals is not taken for thousands', async () => {
+  const { repository } = await openReadingForm();
+
+  await saveReading({ 'Warm side': '30.125' });
+
+  expect(getStoredReadings(repository)).toMatchObject([{ warmC: 30.125 }]);
+});
