@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { useFormatter } from '../hooks/useFormatter';
@@ -24,7 +24,7 @@ const ActivityRow = memo(function ActivityRow({ type, record, snake, date }) {
       title={snake.name}
       subtitle={describeLog(type, record, formatter)}
       trailing={
-        <AppText variant="secondary" color="textMuted" style={styles.time}>
+        <AppText variant="secondary" color="textMuted">
           {showsTime ? formatTime(record.takenAt) : formatRelativeDate(date)}
         </AppText>
       }
@@ -64,7 +64,3 @@ export default function ActivityList() {
     </LayoutAnimationConfig>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { maxWidth: '30%', textAlign: 'right' },
-});

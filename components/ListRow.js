@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
 import Touchable from './Touchable';
+
+// With less room than this for the text, `trailing` moves under it.
+const MIN_TEXT_WIDTH = 84;
 
 /** Starts with `icon` or a `leading` element; pressable when given `onPress`. */
 export default function ListRow({
@@ -19,6 +22,7 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
@@ -31,24 +35,26 @@ export default function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.text}>
-        <AppText
-          variant={titleVariant}
-          color={isDestructive ? 'criticalText' : 'text'}
-        >
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText
-            variant="secondary"
-            color="textMuted"
-            numberOfLines={subtitleLineCount}
+            variant={titleVariant}
+            color={isDestructive ? 'criticalText' : 'text'}
           >
-            {subtitle}
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={subtitleLineCount}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
     </Container>
   );
@@ -63,5 +69,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm + 2,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { TONES } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -18,6 +19,10 @@ export default function Notice({
   const { icon, text, background } = TONES[tone];
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
+  // On a phone, the role alone makes a screen reader say nothing.
+  useAnnouncement(
+    containerProps.role === 'alert' ? `${title}. ${message}` : null,
+  );
 
   return (
     <Container

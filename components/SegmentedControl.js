@@ -7,6 +7,7 @@ import Animated, {
 import { useColors } from '../hooks/useColors';
 import { MOTION_MS, RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
 import AppText from './AppText';
+import { TAB_ROLE } from './tabRole';
 import Touchable from './Touchable';
 
 const THUMB_INSET = 4;
@@ -51,7 +52,7 @@ export default function SegmentedControl({
   function renderSegment(option) {
     const isSelected = option.value === value;
     const state = isTabList
-      ? { role: 'tab', 'aria-selected': isSelected }
+      ? { role: TAB_ROLE, 'aria-selected': isSelected }
       : { role: 'radio', 'aria-checked': isSelected };
     return (
       <Touchable

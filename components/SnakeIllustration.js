@@ -5,14 +5,17 @@ import { ILLUSTRATION_COLORS } from '../theme/glyphColors';
 import SnakeGlyph from './SnakeGlyph';
 
 const MAX_SIZE = 232;
+// On a short phone the picture shrinks, so that the buttons under it show.
+const SURROUNDING_HEIGHT = 340;
 const LEAVES =
   'M15 84 C7 68 10 52 18 40 C24 54 23 70 15 84 Z M21 84 C19 72 23 63 32 57 C33 68 29 78 21 84 Z M84 84 C78 72 82 60 90 52 C95 64 92 76 84 84 Z';
 
 export default function SnakeIllustration({ speciesId = 'corn-snake' }) {
   const colors = useColors();
+  const { height } = useWindowDimensions();
   const size = Math.min(
     MAX_SIZE,
-    Math.round(useWindowDimensions().height * 0.28),
+    Math.round((height - SURROUNDING_HEIGHT) / 2),
   );
   const disc = {
     width: size,

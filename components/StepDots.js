@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { SPACING } from '../theme/metrics';
 
@@ -7,14 +8,11 @@ import { SPACING } from '../theme/metrics';
 export default function StepDots({ stepIndex, stepCount }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const label = t('common.step', { step: stepIndex + 1, stepCount });
+  useAnnouncement(label);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('common.step', { step: stepIndex + 1, stepCount })}
-      style={styles.dots}
-    >
+    <View accessible role="img" aria-label={label} style={styles.dots}>
       {Array.from({ length: stepCount }, (_, index) => (
         <View
           key={index}

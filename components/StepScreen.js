@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
 
 /** Steps replace each other without navigation, so each has an `announcement`. */
 export default function StepScreen({ title, announcement, footer, children }) {
   const navigation = useNavigation();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Screen

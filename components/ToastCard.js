@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import {
   FLOATING_SHADOW,
@@ -16,9 +18,13 @@ export default function ToastCard({
   onAction,
   isError = false,
 }) {
+  const { t } = useTranslation();
   const colors = useColors();
   const backgroundColor = isError ? colors.destructive : colors.inverseSurface;
   const textColor = isError ? 'onBrand' : 'onInverse';
+  useAnnouncement(
+    onAction ? t('common.toastWithAction', { message, actionLabel }) : message,
+  );
 
   return (
     <View role="alert" style={[styles.toast, { backgroundColor }]}>

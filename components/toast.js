@@ -1,9 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 function showToast(message, { type, position, props }) {
   Toast.show({ text1: message, type, position, props });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showInfoToast(message) {

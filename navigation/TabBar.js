@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
+import { TAB_ROLE } from '../components/tabRole';
 import Touchable from '../components/Touchable';
 import { useColors } from '../hooks/useColors';
 import { SPACING } from '../theme/metrics';
@@ -30,7 +31,7 @@ export default function TabBar({ state, navigation, insets }) {
     return (
       <Touchable
         key={key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isActive}
         onPress={openTab}
         style={styles.tab}

@@ -8,6 +8,7 @@ import { useFormSubmit } from '../hooks/useFormSubmit';
 import { useHabitatForm } from '../hooks/useHabitatForm';
 import { useHistory } from '../hooks/useHistory';
 import { findGuide, getGuideHabitatFields } from '../services/guideService';
+import { applyGuideToHabitat } from '../services/speciesChangeService';
 import { saveHabitat } from '../store/snakeThunks';
 
 export default function EditHabitatScreen({ route }) {
@@ -40,7 +41,11 @@ export default function EditHabitatScreen({ route }) {
           variant="secondary"
           icon="refresh"
           label={t('snake.habitat.reset')}
-          onPress={() => form.loadFields(guideFields)}
+          onPress={() =>
+            form.loadFields(
+              applyGuideToHabitat(guide, form.values.enclosureNote),
+            )
+          }
         />
       )}
       <HabitatFields form={form} guide={guide} />

@@ -11,8 +11,9 @@ import {
   getSnakeFormValues,
   validateSnakeForm,
 } from '../services/forms/snakeForm';
-import { findGuide, getGuideHabitatFields } from '../services/guideService';
+import { findGuide } from '../services/guideService';
 import {
+  applyGuideToHabitat,
   getPauseForSpecies,
   isGuideHabitat,
 } from '../services/speciesChangeService';
@@ -43,7 +44,9 @@ export default function EditSnakeScreen({ route }) {
       (await confirm('snake.replaceHabitat', {
         params: { species: guide.commonName },
       }));
-    return shouldReplace ? getGuideHabitatFields(guide) : undefined;
+    return shouldReplace
+      ? applyGuideToHabitat(guide, history.habitat?.enclosureNote ?? '')
+      : undefined;
   }
 
   async function saveSnake(fields) {

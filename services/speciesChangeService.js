@@ -1,5 +1,10 @@
 import { isFeedingPaused, listPauseReasons } from './feedingScheduleService';
-import { findGuide, getGuideHabitatFields } from './guideService';
+import {
+  findGuide,
+  formatEnclosureSize,
+  getGuideHabitatFields,
+  GUIDES,
+} from './guideService';
 
 /** Whether the habitat still has exactly the values of the snake's guide. */
 export function isGuideHabitat({ snake, habitat }) {
@@ -11,6 +16,15 @@ export function isGuideHabitat({ snake, habitat }) {
       ([field, value]) => habitat[field] === value,
     )
   );
+}
+
+/** Returns the fields of `guide`, with the keeper's own enclosure note kept. */
+export function applyGuideToHabitat(guide, enclosureNote) {
+  const guideFields = getGuideHabitatFields(guide);
+  const isOwnNote =
+    enclosureNote !== '' &&
+    !GUIDES.map(formatEnclosureSize).includes(enclosureNote);
+  return isOwnNote ? { ...guideFields, enclosureNote } : guideFields;
 }
 
 /**

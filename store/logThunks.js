@@ -52,14 +52,18 @@ export const addLogs = (type, entries, { isUndoable = false } = {}) =>
     return logs;
   });
 
-export const updateLog = (type, record) =>
+export const updateLog = (type, record, { isUndoable = false } = {}) =>
   createWriteThunk(context => {
     const storedLog = findStoredLog(context.getState(), type, record);
     if (!storedLog) {
       throw new RuleError('validation.recordNotFound');
     }
     const log = { ...storedLog, ...record, createdAt: storedLog.createdAt };
-    return commitChanges(context, { put: { [type]: [log] } });
+    return commitChanges(
+      context,
+      { put: { [type]: [log] } },
+      isUndoable ? createUndoState('put', type, [storedLog]) : {},
+    );
   });
 
 /** Deletes at once; `applyUndo` stores the record again. */

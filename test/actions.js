@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../components/tabRole';
 import { advanceTime } from './renderApp';
 
 // Keeper actions for whole-app tests. `name` is a string or a RegExp.
@@ -15,6 +16,8 @@ export const press = (role, name) =>
   fireAndSettle(screen.getByRole(role, { name }), 'press');
 
 export const pressButton = name => press('button', name);
+
+export const pressTab = name => press(TAB_ROLE, name);
 
 /** Types into each field of `textsByLabel`. */
 export function fillFields(textsByLabel) {
@@ -33,7 +36,7 @@ export async function pickDate(label, instant) {
 export async function openSnake(name = 'Ember', tabName) {
   await pressButton(new RegExp(`^${name}, `));
   if (tabName) {
-    await press('tab', tabName);
+    await pressTab(tabName);
   }
 }
 

@@ -1,2 +1,11 @@
-/** Joins the non-empty `details` into one line: "Corn snake · Female". */
-export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+const NO_BREAK_SPACE = '\u00A0';
+
+/**
+ * Joins the non-empty `details` into one line: "Corn snake · 2 years". The line
+ * never wraps between a number and its unit.
+ */
+export const joinDetails = (...details) =>
+  details
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/(\d) (?!·)/g, `$1${NO_BREAK_SPACE}`);

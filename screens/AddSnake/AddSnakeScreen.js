@@ -16,7 +16,8 @@ import {
   validateSnakeForm,
 } from '../../services/forms/snakeForm';
 import { validateFirstWeight } from '../../services/forms/weightForm';
-import { findGuide, getGuideHabitatFields } from '../../services/guideService';
+import { findGuide } from '../../services/guideService';
+import { applyGuideToHabitat } from '../../services/speciesChangeService';
 import { addSnake } from '../../store/snakeThunks';
 import HabitatStep from './HabitatStep';
 import WeightStep from './WeightStep';
@@ -74,7 +75,9 @@ export default function AddSnakeScreen({ navigation, route }) {
         params: { species: guide?.commonName },
       }));
     if (shouldReplace) {
-      habitatForm.loadFields(guide && getGuideHabitatFields(guide));
+      habitatForm.loadFields(
+        guide && applyGuideToHabitat(guide, habitatForm.values.enclosureNote),
+      );
     }
     const replacedOrigin = guide ? 'guide' : 'blank';
     setHabitatSource({

@@ -1,18 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/metrics';
 
 /** Explains why "All ate" left `count` snakes undecided. */
 export default function UndecidedNotice({ count, onFilter }) {
   const { t } = useTranslation();
   const title = t('feedingDay.undecided.title', { count });
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>

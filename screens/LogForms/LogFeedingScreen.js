@@ -8,7 +8,6 @@ import {
 } from '../../services/forms/feedingForm';
 import { computePreySuggestion } from '../../services/preyService';
 import { FEEDING_OUTCOMES } from '../../services/recordTypes';
-import { joinDetails } from '../../utils/joinDetails';
 import LogFormScaffold from './LogFormScaffold';
 import NotesField from './NotesField';
 import { useLogForm } from './useLogForm';
@@ -21,13 +20,15 @@ export default function LogFeedingScreen() {
   });
   const { form, history, record } = logForm;
   const suggestion = computePreySuggestion(history);
-  const subtitle = joinDetails(
+  const subtitle = [
     !record && history.feedings.length > 0 && t('logs.feedings.sameAsLast'),
     suggestion &&
       t('logs.feedings.suggested', {
         range: formatGramsRange(suggestion.minGrams, suggestion.maxGrams),
       }),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <LogFormScaffold logForm={logForm} subtitle={subtitle}>

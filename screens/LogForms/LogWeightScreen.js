@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import DateField from '../../components/form/DateField';
@@ -27,11 +28,14 @@ export default function LogWeightScreen({ navigation, route }) {
   );
   const [lastWeight] = history.weights;
 
-  const openNextSnake = () =>
+  function openNextSnake() {
+    // The next screen makes room for the keyboard only when it sees it open.
+    Keyboard.dismiss();
     navigation.replace('LogWeight', {
       snakeId: nextSnake.id,
       date: form.values.date,
     });
+  }
 
   return (
     <LogFormScaffold

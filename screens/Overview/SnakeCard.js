@@ -53,12 +53,8 @@ function SnakeCard({ summary }) {
       <Card style={styles.card}>
         <StatusRing snake={snake} status={status} size={62} />
         <View style={styles.text}>
-          <View style={styles.line}>
-            <AppText
-              variant="cardTitle"
-              numberOfLines={2}
-              style={styles.leading}
-            >
+          <View style={styles.nameLine}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
               {snake.name}
             </AppText>
             <StatusChip status={status} />
@@ -68,7 +64,7 @@ function SnakeCard({ summary }) {
               variant="secondary"
               color="textMuted"
               numberOfLines={1}
-              style={styles.leading}
+              style={styles.details}
             >
               {details}
             </AppText>
@@ -99,5 +95,15 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  leading: { flex: 1, minWidth: 0 },
+  // The chip moves under a name that leaves it no room.
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  name: { maxWidth: '100%' },
+  details: { flex: 1, minWidth: 0 },
 });

@@ -40,6 +40,7 @@ const REMEDIES = {
 export default function AdviceList({
   summary: { history, recommendations },
   onSelectTab,
+  onRevealTabs,
 }) {
   const formatter = useFormatter();
   const navigation = useNavigation();
@@ -52,6 +53,8 @@ export default function AdviceList({
         snakeId: history.snake.id,
         ...getParams?.(history),
       });
+    } else {
+      onRevealTabs();
     }
   }
 

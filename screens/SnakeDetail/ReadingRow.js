@@ -67,7 +67,7 @@ export default memo(ReadingRow);
 
 const styles = StyleSheet.create({
   columns: {
-    maxWidth: '65%',
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

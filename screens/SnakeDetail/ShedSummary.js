@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { showUndoToast } from '../../components/toast';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSave } from '../../hooks/useSave';
 import {
@@ -45,9 +46,11 @@ export default function ShedSummary({ history: { snake, sheds } }) {
       isFinishing: true,
     });
   const resolveShed = () =>
-    save(() =>
-      dispatch(updateLog('sheds', { ...problemShed, resolvedDate: today })),
-    );
+    save(async () => {
+      const shed = { ...problemShed, resolvedDate: today };
+      await dispatch(updateLog('sheds', shed, { isUndoable: true }));
+      showUndoToast(t('logs.sheds.resolvedToast'));
+    });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
@@ -41,6 +41,9 @@ export default function SnakeDetailScreen({ navigation, route }) {
   const summary = useSelector(state => selectSummary(state, snakeId));
   const [type, setType] = useState('readings');
   const [isProfileHidden, setIsProfileHidden] = useState(false);
+  const listRef = useRef(null);
+  const headerRef = useRef(null);
+  const tabsRef = useRef(null);
 
   // A deleted snake has no summary while its screen closes.
   if (!summary) {
@@ -56,28 +59,40 @@ export default function SnakeDetailScreen({ navigation, route }) {
     label: t(`logs.${value}.tab`),
   }));
 
+  function revealTabs() {
+    tabsRef.current.measureLayout(headerRef.current, (_x, y) =>
+      listRef.current?.scrollToOffset({ offset: y - SPACING.md }),
+    );
+  }
+
   const listHeader = (
-    <>
+    <View ref={headerRef} collapsable={false}>
       <ProfileHeader snake={snake} status={summary.status} />
       <View style={styles.sections}>
         {snake.archive ? (
           <ArchiveNotice snake={snake} />
         ) : (
-          <AdviceList summary={summary} onSelectTab={setType} />
+          <AdviceList
+            summary={summary}
+            onSelectTab={setType}
+            onRevealTabs={revealTabs}
+          />
         )}
-        <SegmentedControl
-          isTabList
-          label={t('snake.logs')}
-          options={tabOptions}
-          value={type}
-          onChange={setType}
-        />
+        <View ref={tabsRef} collapsable={false}>
+          <SegmentedControl
+            isTabList
+            label={t('snake.logs')}
+            options={tabOptions}
+            value={type}
+            onChange={setType}
+          />
+        </View>
         <Summary history={history} />
         {records.length > 0 && (
           <SectionTitle>{t(`logs.${type}.listTitle`)}</SectionTitle>
         )}
       </View>
-    </>
+    </View>
   );
 
   return (
@@ -102,6 +117,7 @@ export default function SnakeDetailScreen({ navigation, route }) {
       }
     >
       <LogList
+        ref={listRef}
         records={records}
         renderRow={(record, index) => (
           <Row

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
-import { press, pressButton } from '../actions';
+import { pressButton, pressTab } from '../actions';
 import { buildHistory, getInstantDaysAgo } from '../builders';
 import { renderApp } from '../renderApp';
 import { encodeBase64 } from '../support/backupFiles';
@@ -10,7 +10,7 @@ async function openSettings(options) {
     histories: [buildHistory({ snake: { photoUri: 'ember.jpg' } })],
     ...options,
   });
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   return { repository: app.repository, ...app.deviceServices };
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { createRepository } from '../../repositories/repository';
-import { chooseMenuItem, openSnake, press, pressButton } from '../actions';
+import { chooseMenuItem, openSnake, pressButton, pressTab } from '../actions';
 import {
   buildFeeding,
   buildHealthNote,
@@ -43,7 +43,7 @@ async function renderDamagedCollection() {
 }
 
 async function exportCollection() {
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Export CSV/);
 }
 

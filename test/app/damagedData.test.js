@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRepository } from '../../repositories/repository';
 import { SCHEMA_VERSION } from '../../services/recordTypes';
-import { press, pressButton } from '../actions';
+import { press, pressButton, pressTab } from '../actions';
 import {
   buildHistory,
   buildSnapshot,
@@ -34,7 +34,7 @@ async function renderDamagedApp(
 }
 
 async function saveBackup() {
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Back up/);
 }
 
@@ -54,7 +54,7 @@ test('the banner shows above the snakes that could be read', async () => {
 
 test('an ordinary write is refused with the reason', async () => {
   await renderDamagedApp();
-  await press('tab', 'Settings');
+  await pressTab('Settings');
 
   await press('radio', '°F');
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   chooseMenuItem,
   fillFields,
@@ -129,4 +130,14 @@ test.each([
   await runRowAction(rowName, 'edit');
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
+});
+
+test('a screen reader is told that a delete can be undone', async () => {
+  await openFeedingTab();
+
+  await runRowAction(FEEDING_ROW, 'delete');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Feeding deleted. Undo button available.',
+  );
 });

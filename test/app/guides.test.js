@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { findGuide } from '../../services/guideService';
-import { chooseMenuItem, openSnake, press, pressButton } from '../actions';
+import { chooseMenuItem, openSnake, pressButton, pressTab } from '../actions';
 import { buildHistory } from '../builders';
 import { renderApp } from '../renderApp';
 
 async function openGuides(settings) {
   await renderApp({ settings });
-  await press('tab', 'Guides');
+  await pressTab('Guides');
 }
 
 async function openBallPythonGuide(settings) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { press, pressButton } from '../actions';
+import { press, pressButton, pressTab } from '../actions';
 import { buildHistory, buildSnapshot, TODAY } from '../builders';
 import { createFakeDeviceServices } from '../fakeDeviceServices';
 import { createFakeRepository } from '../fakeRepository';
@@ -44,7 +44,7 @@ async function startApp(options) {
 
 async function openSettings(options) {
   const app = await startApp(options);
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   return app;
 }
 

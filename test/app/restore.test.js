@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import fs from 'fs';
 import path from 'path';
 import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
-import { press, pressButton } from '../actions';
+import { pressButton, pressTab } from '../actions';
 import {
   buildFeeding,
   buildHealthNote,
@@ -26,7 +26,7 @@ async function openRestore() {
   const { repository, deviceServices } = await renderApp({
     histories: [buildHistory({ snake: { name: 'Waffles' } })],
   });
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton('Restore a backup');
   return { repository, ...deviceServices };
 }
@@ -57,7 +57,7 @@ test('a backup made in Settings restores whole on a fresh install', async () => 
     ],
     settings: { tempUnit: 'F', reminderTime: '18:00' },
   });
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Back up/);
   const [{ text }] = oldPhone.deviceServices.documentPicker.savedFiles;
   screen.unmount();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import packageJson from '../../package.json';
-import { openSnake, press, pressButton } from '../actions';
+import { openSnake, press, pressButton, pressTab } from '../actions';
 import { TODAY, buildHistory, buildSnapshot, buildWeight } from '../builders';
 import { advanceTime, renderApp } from '../renderApp';
 
 async function openSettings(options = { histories: [buildHistory()] }) {
   const app = await renderApp(options);
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   return app;
 }
 
@@ -23,7 +23,7 @@ describe('temperature unit', () => {
     await openSettings();
 
     await press('radio', '°F');
-    await press('tab', 'Overview');
+    await pressTab('Overview');
     await openSnake();
 
     expect(screen.getAllByText(/86 ?°/)).not.toHaveLength(0);
@@ -99,7 +99,7 @@ describe('Delete all data', () => {
     });
 
     await pressButton('Delete all data');
-    await press('tab', 'Overview');
+    await pressTab('Overview');
 
     expect(repository.getSnapshot()).toEqual(buildSnapshot());
     expect(screen.getByText('No snakes yet')).toBeOnTheScreen();

@@ -105,3 +105,12 @@ test('the tab shows the usual gap and the share of complete sheds', async () => 
   expect(screen.getByText('50 days')).toBeVisible();
   expect(screen.getByText('1 of 2')).toBeVisible();
 });
+
+test('"The skin is off now" can be undone', async () => {
+  await openSheddingTab([buildShed({ quality: 'stuck' })]);
+  await pressButton('The skin is off now');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Problem shed')).toBeVisible();
+});

@@ -186,3 +186,13 @@ test('an archived snake can be viewed and brought back', async () => {
 
   expect(screen.getByText('Comfortable')).toBeVisible();
 });
+
+test('"Reset to guide" keeps the keeper’s own enclosure note', async () => {
+  await openMenuItem('Edit habitat', { habitat: { enclosureNote: 'Oak viv' } });
+
+  await pressButton('Reset to guide');
+
+  expect(screen.getByLabelText(/^Enclosure size/)).toHaveDisplayValue(
+    'Oak viv',
+  );
+});

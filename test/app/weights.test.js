@@ -59,3 +59,19 @@ test('the last snake has no next snake', async () => {
     screen.queryByRole('button', { name: 'Save and next snake' }),
   ).toBeNull();
 });
+
+test('300 g and then 260 g give 2 chart points and critical weight-loss advice', async () => {
+  const weights = [
+    buildWeight({ grams: 260 }),
+    buildWeight({ date: getDateDaysAgo(30), grams: 300 }),
+  ];
+  await renderApp({ histories: [buildHistory({ weights })] });
+
+  await openSnake('Ember', 'Weight');
+
+  expect(
+    screen.getAllByTestId('chart-point', { includeHiddenElements: true }),
+  ).toHaveLength(2);
+  expect(screen.getByText('Weight loss')).toBeVisible();
+  expect(screen.getByTestId('status-ring-critical')).toBeVisible();
+});

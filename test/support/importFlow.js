@@ -1,4 +1,4 @@
-import { press, pressButton } from '../actions';
+import { pressButton, pressTab } from '../actions';
 import { buildHistory } from '../builders';
 import { buildPickedFile } from '../fakeDeviceServices';
 import { renderApp } from '../renderApp';
@@ -11,7 +11,7 @@ export const buildNamedHistories = (...names) =>
 /** Renders the app with `renderOptions`, and opens Import from Settings. */
 export async function openImport(renderOptions) {
   const { repository, deviceServices } = await renderApp(renderOptions);
-  await press('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Import CSV/);
 
   async function chooseFile(file) {
