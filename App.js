@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import FormatterProvider from './components/FormatterProvider';
-import ToastHost from './components/ToastHost';
 import { DeviceServicesContext } from './context/DeviceServicesContext';
 import { i18n } from './locales/i18n';
 import AppRoot from './navigation/AppRoot';
@@ -30,7 +29,6 @@ export default function App({ repository, deviceServices }) {
                 <ErrorBoundary FallbackComponent={RecoveryScreen}>
                   <AppRoot />
                 </ErrorBoundary>
-                <ToastHost />
               </FormatterProvider>
             </Provider>
           </I18nextProvider>

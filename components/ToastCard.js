@@ -17,6 +17,7 @@ export default function ToastCard({
   actionLabel,
   onAction,
   isError = false,
+  style,
 }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -27,7 +28,7 @@ export default function ToastCard({
   );
 
   return (
-    <View role="alert" style={[styles.toast, { backgroundColor }]}>
+    <View role="alert" style={[styles.toast, { backgroundColor }, style]}>
       {isError && <Icon name="alert-circle" color={textColor} />}
       <AppText variant="row" color={textColor} style={styles.message}>
         {message}

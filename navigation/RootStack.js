@@ -1,10 +1,12 @@
 import {
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
+import ToastHost from '../components/ToastHost';
 import { useColors } from '../hooks/useColors';
 import { useFeedingReminders } from '../hooks/useFeedingReminders';
 import AddSnakeScreen from '../screens/AddSnake/AddSnakeScreen';
@@ -34,6 +36,19 @@ const Stack = createNativeStackNavigator();
 // starts at the edge only, so that it does not compete with row swipes.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+function renderLayout({ state, children }) {
+  const route = state.routes[state.index];
+  const tabName = getFocusedRouteNameFromRoute(route) ?? 'Overview';
+  return (
+    <>
+      {children}
+      <ToastHost
+        clearsAddButton={route.name === 'Tabs' && tabName === 'Overview'}
+      />
+    </>
+  );
+}
+
 function ReminderScheduler({ navigationRef }) {
   useFeedingReminders({ onPress: () => navigationRef.navigate('FeedingDay') });
   return null;
@@ -55,7 +70,7 @@ export default function RootStack() {
       theme={theme}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={renderLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AddSnake" component={AddSnakeScreen} />
         <Stack.Screen name="SnakeDetail" component={SnakeDetailScreen} />

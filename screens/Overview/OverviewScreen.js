@@ -13,14 +13,13 @@ import { useColors } from '../../hooks/useColors';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createSnakeMatcher } from '../../services/collectionService';
 import { selectActiveSummaries, selectLoadStatus } from '../../store/selectors';
-import { FLOATING_SHADOW, SPACING } from '../../theme/metrics';
+import { ADD_BUTTON_SIZE, FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 import ArchiveLink from './ArchiveLink';
 import CollectionShortcuts from './CollectionShortcuts';
 import EmptyOverview from './EmptyOverview';
 import OverviewHeader from './OverviewHeader';
 import SnakeCard from './SnakeCard';
 
-const ADD_BUTTON_SIZE = 58;
 const FILTER_MIN_SNAKE_COUNT = 3;
 
 /** `query` is null while the search field is closed. */
