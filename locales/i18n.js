@@ -15,7 +15,7 @@ import snake from './en/snake.json';
 import validation from './en/validation.json';
 
 // Each file is a top-level key: t('advice.warmLow.message').
-export const englishTranslations = {
+const englishTranslations = {
   advice,
   backup,
   charts,

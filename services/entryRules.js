@@ -4,13 +4,13 @@ import { toDisplayTemperature } from '../utils/temperature';
 // An import runs these rules on up to 200,000 rows, so dates are compared as
 // strings. Each check returns an error, { key, params? }, or null.
 
-export const NAME_MAX_LENGTH = 30;
-export const SPECIES_NAME_MAX_LENGTH = 60;
-export const MORPH_MAX_LENGTH = 100;
-export const RACK_MAX_LENGTH = 30;
-export const ENCLOSURE_NOTE_MAX_LENGTH = 100;
-export const NOTES_MAX_LENGTH = 2000;
-export const EARLIEST_YEAR = 1900;
+const NAME_MAX_LENGTH = 30;
+const SPECIES_NAME_MAX_LENGTH = 60;
+const MORPH_MAX_LENGTH = 100;
+const RACK_MAX_LENGTH = 30;
+const ENCLOSURE_NOTE_MAX_LENGTH = 100;
+const NOTES_MAX_LENGTH = 2000;
+const EARLIEST_YEAR = 1900;
 
 export const HABITAT_TEMPERATURE_LIMITS = { min: 10, max: 45 };
 const READING_TEMPERATURE_LIMITS = { min: 0, max: 60 };
