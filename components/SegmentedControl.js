@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 import { useColors } from '../hooks/useColors';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { MOTION_MS, RADIUS, SPACING, TOUCH_TARGET } from '../theme/metrics';
 import AppText from './AppText';
 import { TAB_ROLE } from './tabRole';
 import Touchable from './Touchable';
 
 const THUMB_INSET = 4;
-const NARROW_WINDOW_WIDTH = 360;
 
 function Thumb({ layout }) {
   const colors = useColors();
@@ -46,7 +46,7 @@ export default function SegmentedControl({
   style,
 }) {
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const [layouts, setLayouts] = useState({});
 
   function renderSegment(option) {

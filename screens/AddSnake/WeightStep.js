@@ -12,7 +12,7 @@ export default function WeightStep({ form, snakeValues }) {
           <SnakeAvatar
             snake={snakeValues}
             pickedPhotoUri={snakeValues.pickedPhotoUri}
-            size={120}
+            size={96}
           />
         }
         title={t('snake.add.weightTitle', { name: snakeValues.name.trim() })}

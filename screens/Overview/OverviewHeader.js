@@ -7,6 +7,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SearchInput from '../../components/SearchInput';
 import Touchable from '../../components/Touchable';
 import { useColors } from '../../hooks/useColors';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectStatusCounts } from '../../store/selectors';
 import { PALETTES, TONES } from '../../theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/metrics';
@@ -15,6 +16,7 @@ import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 function StatusFilter({ status, count, isSelected, onPress }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const dotPalette = isSelected ? PALETTES.light : PALETTES.dark;
 
   return (
@@ -27,6 +29,7 @@ function StatusFilter({ status, count, isSelected, onPress }) {
       <View
         style={[
           styles.filter,
+          isNarrow && styles.narrowFilter,
           { backgroundColor: isSelected ? colors.onBrand : colors.brandInset },
         ]}
       >
@@ -37,7 +40,7 @@ function StatusFilter({ status, count, isSelected, onPress }) {
           ]}
         />
         <AppText
-          variant="label"
+          variant={isNarrow ? 'caption' : 'label'}
           color={isSelected ? 'brand' : 'onBrand'}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
@@ -136,5 +139,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 1,
     borderRadius: RADIUS.pill,
   },
+  narrowFilter: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   dot: { width: 10, height: 10, borderRadius: 5 },
 });

@@ -43,5 +43,5 @@ export default function TemperatureUnitRow() {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  control: { minWidth: '36%' },
+  control: { minWidth: '45%' },
 });

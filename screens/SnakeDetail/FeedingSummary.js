@@ -119,7 +119,7 @@ export default function FeedingSummary({ history }) {
   }
   return (
     <>
-      <FieldRow>
+      <FieldRow minColumnWidth={150}>
         <NextMealCard history={history} schedule={schedule} />
         <PreyCard history={history} />
       </FieldRow>

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { fillFields, press, pressButton } from '../actions';
+import { fillFields, press, pressButton, runRowAction } from '../actions';
 import {
   buildFeeding,
   buildHistory,
@@ -139,4 +139,18 @@ test('status is recomputed on return to the foreground', async () => {
   await changeAppState('active');
 
   expect(screen.getByText('Feeding overdue')).toBeVisible();
+});
+
+test('a write re-renders only the card of its snake', async () => {
+  const histories = [
+    buildNamedHistory('Amber', { photoUri: 'amber.jpg' }),
+    buildNamedHistory('Zed', { photoUri: 'zed.jpg', warmC: 31 }),
+  ];
+  const { photoStore } = (await renderApp({ histories })).deviceServices;
+  // Each render of a card asks for the URI of its photo.
+  photoStore.getPhotoUri.mockClear();
+
+  await runRowAction(/^Warm 31/, 'delete');
+
+  expect(photoStore.getPhotoUri.mock.calls).toEqual([['zed.jpg']]);
 });
