@@ -1,4 +1,8 @@
-import { generateCsvParts, getExportFileName } from '../services/csv/csvExport';
+import {
+  generateCsvParts,
+  getExportFileName,
+  getSharedHistory,
+} from '../services/csv/csvExport';
 import { CSV_MIME_TYPE, readCsvFile } from '../services/csv/csvFile';
 import { readEntries } from '../services/csv/importEntries';
 import { planImport } from '../services/csv/importPlan';
@@ -17,7 +21,9 @@ export const shareCsvExport =
   async (dispatch, getState, { deviceServices }) => {
     const { exportStore, shareSheet } = deviceServices;
     const history = snakeId ? selectHistory(getState(), snakeId) : null;
-    const histories = history ? [history] : selectHistories(getState());
+    const histories = history
+      ? [getSharedHistory(history)]
+      : selectHistories(getState());
     const fileName = getExportFileName({
       date: toLocalDate(new Date()),
       snakeName: history?.snake.name,

@@ -105,7 +105,9 @@ export default function ColumnsStep({ step, onChange, onNext }) {
                 label={t(`csv.types.${sheetType}`)}
                 isSelected={sheetType === layout.sheetType}
                 onPress={() =>
-                  onChange({ layout: matchColumns(table.headers, sheetType) })
+                  onChange({
+                    layout: matchColumns(table.headers, sheetType, table.rows),
+                  })
                 }
               />
             ))}

@@ -8,21 +8,28 @@ import { selectHistory } from '../../store/selectors';
 import { joinDetails } from '../../utils/joinDetails';
 import { translateCount } from './importText';
 
+function describeNamesakes(t, namesakes) {
+  const key = namesakes.every(snake => snake.archive)
+    ? 'archivedNamesakes'
+    : 'namesakes';
+  return t(`csv.snakes.status.${key}`, { count: namesakes.length });
+}
+
 function describeQuestion(t, { name, namesakes, hasSnakeRow, speciesText }) {
   if (namesakes.length > 0) {
-    return t('csv.snakes.status.namesakes', { count: namesakes.length });
+    return joinDetails(speciesText, describeNamesakes(t, namesakes));
   }
   if (hasSnakeRow && speciesText) {
     return t('csv.snakes.status.noGuide', { species: speciesText });
   }
-  return name ? t('csv.snakes.status.unknown') : null;
+  return name ? joinDetails(speciesText, t('csv.snakes.status.unknown')) : null;
 }
 
 /** One snake that the file refers to, and what will become of its rows. */
 export default function FileSnakeRow({ fileSnake, onPress }) {
   const formatter = useFormatter();
   const { t, formatSpecies } = formatter;
-  const { name, entries, choice } = fileSnake;
+  const { name, entries, choice, namesakes } = fileSnake;
   const matchedSnake = useSelector(state =>
     choice?.action === 'match'
       ? selectHistory(state, choice.snakeId).snake
@@ -49,6 +56,9 @@ export default function FileSnakeRow({ fileSnake, onPress }) {
       title={choice?.snakeFields?.name ?? (name || t('csv.snakes.unnamed.row'))}
       subtitle={joinDetails(
         status,
+        choice?.action === 'create' &&
+          namesakes.length > 0 &&
+          describeNamesakes(t, namesakes),
         (entries.length > 1 || !status) && rowCount,
       )}
       trailing={

@@ -57,6 +57,7 @@ export default function ReviewSummary({ textKey, sheet, plan }) {
     ([name, count]) =>
       translateCount(formatter, `csv.review.assumptions.${name}`, count),
   );
+  const archivedSnakes = plan.records.snakes.filter(snake => snake.archive);
 
   return (
     <View style={styles.summary}>
@@ -69,6 +70,20 @@ export default function ReviewSummary({ textKey, sheet, plan }) {
         counts={describeAdditions(formatter, plan)}
         detailsByType={detailsByType}
       />
+      {archivedSnakes.length > 0 && (
+        <Notice
+          tone="info"
+          title={translateCount(
+            formatter,
+            'csv.review.archived',
+            archivedSnakes.length,
+          )}
+          message={t('csv.review.archivedMessage', {
+            count: archivedSnakes.length,
+            name: archivedSnakes[0].name,
+          })}
+        />
+      )}
       {assumptions.length > 0 && (
         <Notice
           tone="info"

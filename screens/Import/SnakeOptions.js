@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import GroupedCell from '../../components/GroupedCell';
 import ListRow from '../../components/ListRow';
+import NoSearchMatches from '../../components/NoSearchMatches';
 import RowGroup from '../../components/RowGroup';
 import SearchInput, {
   SEARCH_MIN_SNAKE_COUNT,
@@ -75,6 +76,7 @@ export default function SnakeOptions({ fileSnake, onCreate, onMatch, onSkip }) {
       data={visibleSnakes}
       renderItem={renderSnake}
       ListHeaderComponent={header}
+      ListEmptyComponent={snakes.length > 0 ? <NoSearchMatches /> : null}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

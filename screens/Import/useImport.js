@@ -99,7 +99,7 @@ export function useImport() {
       return null;
     }
     const table = await dispatch(openCsvFile(file, startTask('reading')));
-    const layout = detectLayout(table.headers);
+    const layout = detectLayout(table.headers, table.rows);
     return layout.sheetType === EXPORT_SHEET_TYPE
       ? prepareQuestions({ table, layout }, startTask)
       : { name: 'columns', fileName: file.name, table, layout };

@@ -7,3 +7,15 @@ export class ImportError extends Error {
     this.params = params;
   }
 }
+
+/** Calls `readCell`, and returns `{ value, isUnreadable }` instead of throwing. */
+export function readOptional(readCell) {
+  try {
+    return { value: readCell(), isUnreadable: false };
+  } catch (error) {
+    if (!(error instanceof ImportError)) {
+      throw error;
+    }
+    return { value: null, isUnreadable: true };
+  }
+}

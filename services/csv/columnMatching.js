@@ -1,52 +1,82 @@
 import { EXPORT_FIELDS } from './exportFormat';
-import { EXPORT_SHEET_TYPE, getSheetFields, SHEET_TYPES } from './sheetFields';
-import { findUnit } from './units';
-import { splitWords } from './vocabulary';
+import { getExportKey, isKnownHeader, parseHeader } from './headerNames';
+import {
+  EXPORT_SHEET_TYPE,
+  getSheetFields,
+  PLAIN_DATE_KEYS,
+  SHEET_TYPES,
+} from './sheetFields';
+import { findUnitInText } from './units';
 
 // A layout is `{ sheetType, columns }`, where `columns` maps the name of each
 // matched field to a column index.
 
-const FILLER_WORDS = ['in', 'deg', 'degrees', 'percent', 'pct'];
-const TEMPERATURE_WORDS = ['temp', 'temperature'];
+const SAMPLE_ROW_COUNT = 200;
 const READING_FIELD_NAMES = ['warmC', 'coolC', 'humidity'];
+const SHARED_FIELD_NAMES = ['name', 'animalId', 'species', 'notes'];
 // Any sheet can have notes. Beside prey, a weight may well be the prey's.
-const FIELD_SCORES = { notes: 0, prey: 2 };
+const FIELD_SCORES = { notes: 0, animalId: 0, prey: 2 };
+const TYPE_PENALTY = 2;
+const MIN_DATES_PER_SNAKE_IN_LOG = 1.5;
 
-const KNOWN_HEADERS = new Set([
-  ...EXPORT_FIELDS.map(field => normalizeHeader(field.name)),
-  ...SHEET_TYPES.flatMap(getSheetFields).flatMap(field => field.aliases),
-]);
-
-/** Reduces "Hot side temp (°F)" to "hotside" and "Weight in kg" to "weight". */
-function normalizeHeader(header) {
-  const [firstWord = '', ...otherWords] = splitWords(
-    header.replace(/(.)[([].*[)\]]/, '$1'),
-  );
-  const isQualifier = word =>
-    findUnit(word) !== null ||
-    FILLER_WORDS.includes(word) ||
-    TEMPERATURE_WORDS.includes(word);
-  while (otherWords.length > 0 && isQualifier(otherWords.at(-1))) {
-    otherWords.pop();
-  }
-  return firstWord + otherWords.join('');
+function describeColumns(headers, rows) {
+  const names = headers.map(parseHeader);
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  return names.map(({ key, outerKey, isExact }, index) => {
+    // Beside "Weight (current)", "Weight (previous)" is not the weight.
+    const isOutranked =
+      !isExact &&
+      names.some(name => name.isExact && name.outerKey === outerKey);
+    const cells = sampleRows.map(row => row.cells[index]?.trim() ?? '');
+    return {
+      index,
+      key: isOutranked ? null : key,
+      unit: findUnitInText(headers[index]),
+      isKnown: isKnownHeader(headers[index]),
+      cells,
+      values: cells.filter(Boolean),
+    };
+  });
 }
 
-export const isKnownHeader = cell => KNOWN_HEADERS.has(normalizeHeader(cell));
-
-/** Returns the layout of `headers` when read as a sheet of `sheetType`. */
-export function matchColumns(headers, sheetType) {
-  const unusedHeaders = headers.map(normalizeHeader);
-  const columns = {};
-  for (const field of getSheetFields(sheetType)) {
-    const aliases = field.aliases ?? [normalizeHeader(field.name)];
-    const alias = aliases.find(name => unusedHeaders.includes(name));
-    if (alias) {
-      columns[field.name] = unusedHeaders.indexOf(alias);
-      unusedHeaders[columns[field.name]] = null;
+/** Returns the columns that fit each field best; several columns are a tie. */
+function findCandidates(columns, sheetType) {
+  let unusedColumns = columns;
+  const candidates = {};
+  for (const { name, aliases, recognize } of getSheetFields(sheetType)) {
+    const alias = aliases.find(key =>
+      unusedColumns.some(column => column.key === key),
+    );
+    const matches = unusedColumns.filter(column =>
+      alias ? column.key === alias : recognize?.(column, columns),
+    );
+    if (matches.length > 0) {
+      candidates[name] = matches;
+      unusedColumns = unusedColumns.filter(column => !matches.includes(column));
     }
   }
-  return { sheetType, columns };
+  return candidates;
+}
+
+/**
+ * Returns the layout of a table when read as a sheet of `sheetType`. A field
+ * that two columns fit equally well is left for the keeper to match.
+ */
+export function matchColumns(headers, sheetType, rows = []) {
+  const candidates = findCandidates(describeColumns(headers, rows), sheetType);
+  const indexes = Object.entries(candidates)
+    .filter(([, matches]) => matches.length === 1)
+    .map(([name, [column]]) => [name, column.index]);
+  return { sheetType, columns: Object.fromEntries(indexes) };
+}
+
+function matchExportColumns(headers) {
+  const keys = headers.map(getExportKey);
+  const indexes = EXPORT_FIELDS.map(({ name }) => [
+    name,
+    keys.indexOf(getExportKey(name)),
+  ]).filter(([, index]) => index !== -1);
+  return { sheetType: EXPORT_SHEET_TYPE, columns: Object.fromEntries(indexes) };
 }
 
 /** Returns the names of the fields that need a column and have none. */
@@ -60,29 +90,74 @@ export function listMissingFields({ sheetType, columns }) {
   return lacksValues ? [...missingFields, 'anyReading'] : missingFields;
 }
 
-function scoreLayout(layout, headers) {
-  const { sheetType, columns } = layout;
-  // Any log with a name column would also pass as a list of snakes.
-  const isLogReadAsSnakes =
-    sheetType === 'snakes' &&
-    !('sex' in columns || 'hatchDate' in columns) &&
-    'date' in matchColumns(headers, 'weights').columns;
+/** Tells whether names recur with different dates, as they do in a log. */
+function hasRecurringNames([nameColumn], [dateColumn]) {
+  const nameCount = new Set(nameColumn.cells).size;
+  const pairs = nameColumn.cells.map(
+    (name, index) => `${name} ${dateColumn.cells[index]}`,
+  );
+  return (
+    nameCount > 0 &&
+    new Set(pairs).size >= nameCount * MIN_DATES_PER_SNAKE_IN_LOG
+  );
+}
+
+/** Any log with a name column would also pass as a list of snakes. */
+function getSnakesPenalty({ snakes, weights, feedings, sheds }) {
+  const dates = weights.date ?? feedings.date ?? sheds.endDate;
+  if (snakes.name && dates && hasRecurringNames(snakes.name, dates)) {
+    return Infinity;
+  }
+  // The date counted in favor of the list as the date weighed.
+  const dateScore = snakes.weighDate ? 1 : 0;
+  return weights.date && !snakes.sex && !snakes.hatchDate
+    ? TYPE_PENALTY + dateScore
+    : 0;
+}
+
+/** Feedings and sheds need only a date, so any dated sheet would pass as one. */
+function getLogPenalty(candidates) {
+  const hasOwnColumn = Object.entries(candidates).some(
+    ([name, [column]]) =>
+      !SHARED_FIELD_NAMES.includes(name) &&
+      !PLAIN_DATE_KEYS.includes(column.key),
+  );
+  return hasOwnColumn ? 0 : TYPE_PENALTY;
+}
+
+function scoreSheetType(sheetType, candidatesByType) {
+  const columns = candidatesByType[sheetType];
+  const penalties = {
+    snakes: getSnakesPenalty(candidatesByType),
+    feedings: getLogPenalty(columns),
+    sheds: getLogPenalty(columns),
+  };
   const penalty =
-    listMissingFields(layout).length + (isLogReadAsSnakes ? 2 : 0);
+    listMissingFields({ sheetType, columns }).length +
+    (penalties[sheetType] ?? 0);
   const scores = Object.keys(columns).map(name => FIELD_SCORES[name] ?? 1);
   return scores.reduce((sum, score) => sum + score, 0) - penalty;
 }
 
-/** Returns the layout of the sheet type that fits `headers` best. */
-export function detectLayout(headers) {
-  const exportLayout = matchColumns(headers, EXPORT_SHEET_TYPE);
+/** Returns the layout of the sheet type that fits a table best. */
+export function detectLayout(headers, rows = []) {
+  const exportLayout = matchExportColumns(headers);
   const exportColumns = ['record_type', 'snake_id', 'snake_name'];
   if (exportColumns.every(name => name in exportLayout.columns)) {
     return exportLayout;
   }
-  const layouts = SHEET_TYPES.map(type => matchColumns(headers, type));
-  const scores = layouts.map(layout => scoreLayout(layout, headers));
-  return layouts[scores.indexOf(Math.max(...scores))];
+  const columns = describeColumns(headers, rows);
+  const candidatesByType = Object.fromEntries(
+    SHEET_TYPES.map(type => [type, findCandidates(columns, type)]),
+  );
+  const scores = SHEET_TYPES.map(type =>
+    scoreSheetType(type, candidatesByType),
+  );
+  return matchColumns(
+    headers,
+    SHEET_TYPES[scores.indexOf(Math.max(...scores))],
+    rows,
+  );
 }
 
 /** Matches a column to `fieldName`, or to no field when that is null. */

@@ -68,6 +68,13 @@ export async function* generateCsvParts(histories, onProgress) {
   }
 }
 
+/** The new keeper of a rehomed snake should not receive it archived. */
+export function getSharedHistory(history) {
+  return history.snake.archive?.reason === 'rehomed'
+    ? { ...history, snake: { ...history.snake, archive: null } }
+    : history;
+}
+
 /** Returns a name such as scutewise-ember-2026-06-15.csv. */
 export function getExportFileName({ date, snakeName = '', isComplete }) {
   const nameWords = normalizeText(snakeName).match(/[a-z0-9]+/g) ?? [];

@@ -1,9 +1,14 @@
 import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
-import { isKnownHeader } from './columnMatching';
+import {
+  countKnownHeaders,
+  findHeaderIndex,
+  findMaximum,
+  isFilled,
+  mergeUnitRow,
+} from './headerRows';
 import { ImportError } from './ImportError';
-import { findUnit } from './units';
-import { splitWords } from './vocabulary';
+import { mergeBlocks } from './tableBlocks';
 
 export const MAX_ROW_COUNT = 300000;
 
@@ -12,16 +17,6 @@ const CHUNK_LENGTH = 256 * 1024;
 const PREVIEW_LENGTH = 32 * 1024;
 const PREVIEW_ROW_COUNT = 30;
 const JSON_OR_MARKUP_PATTERN = /^\s*(\{\s*"|<[?!a-z])/i;
-const UNITLESS_PATTERN = /^(?:[-–%]?|[dmyh]+[-/.:][dmyh\-/.: ]+)$/i;
-
-const isFilled = cell => cell.trim() !== '';
-const countFilledCells = cells => cells.filter(isFilled).length;
-const countKnownHeaders = cells => cells.filter(isKnownHeader).length;
-
-function findMaximum(items, getScore) {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}
 
 // Papa's own guess counts cells, so title rows and decimal commas mislead it.
 // The right delimiter is the one that splits a row into known column names.
@@ -96,33 +91,6 @@ function parseRows(text, onProgress) {
   });
 }
 
-/** Returns the index of the row of column names, or -1 if there is none. */
-function findHeaderIndex(rows) {
-  const bestRow = findMaximum(rows, row => countKnownHeaders(row.cells));
-  if (countKnownHeaders(bestRow.cells) >= 2) {
-    return rows.indexOf(bestRow);
-  }
-  const firstWideRow = rows.find(row => countFilledCells(row.cells) >= 2);
-  const row = firstWideRow ?? bestRow;
-  const holdsValues = row.cells.some(cell => /^\s*\d/.test(cell));
-  return holdsValues ? -1 : rows.indexOf(row);
-}
-
-/** Moves a row of units under the headers, such as "(oz)", into the headers. */
-function mergeUnitRow({ headers, rows }) {
-  const units = rows[0].cells.map(cell => cell.trim().replace(/[()[\]]/g, ''));
-  const isUnit = text => findUnit(splitWords(text).join('')) !== null;
-  const isUnitRow =
-    rows.length > 1 &&
-    units.some(isUnit) &&
-    units.every(text => isUnit(text) || UNITLESS_PATTERN.test(text));
-  const appendUnit = (header, index) =>
-    isUnit(units[index] ?? '') ? `${header} (${units[index]})` : header;
-  return isUnitRow
-    ? { headers: headers.map(appendUnit), rows: rows.slice(1) }
-    : { headers, rows };
-}
-
 /**
  * Parses `text` to `{ headers, rows: [{ number, cells }] }`, without title
  * rows, empty rows or repeats of the header. An unnamed column has header ''.
@@ -142,15 +110,15 @@ export async function parseTable(text, onProgress) {
     headerIndex === -1
       ? findMaximum(previewRows, row => row.cells.length).cells.map(() => '')
       : allRows[headerIndex].cells.map(cell => cell.trim());
-  const repeatsHeader = ({ cells }) =>
-    headers.every((header, index) => header === cells[index]?.trim());
-  const rows = allRows
-    .slice(headerIndex + 1)
-    .filter(row => !repeatsHeader(row));
-  if (rows.length === 0) {
+  const titleRows = allRows.slice(0, Math.max(headerIndex, 0));
+  const table = await mergeBlocks({
+    ...mergeUnitRow({ headers, rows: allRows.slice(headerIndex + 1) }),
+    titleRows,
+  });
+  if (table.rows.length === 0) {
     throw new ImportError('csv.fileErrors.noRows');
   }
-  return mergeUnitRow({ headers, rows });
+  return table;
 }
 
 /** Returns the column's header, or its spreadsheet letters if it has none. */

@@ -19,11 +19,13 @@ const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ]\s?(\d{1,2})[-/. ]\s?(\d{1,2})\.?$/;
 const COMPACT_PATTERN = /^((?:19|20)\d{2})(\d{2})(\d{2})$/;
 const NUMERIC_PATTERN = /^(\d{1,2})([-/. ])\s?(\d{1,2})\2\s?(\d{4}|\d{2})\.?$/;
 const DAY_MONTH_PATTERN =
-  /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:of )?([a-z]{3,})[-/., ]*(\d{4}|\d{2})$/i;
+  /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:of )?([a-z]{3,})[-/., '’]*(\d{4}|\d{2})$/i;
 const MONTH_DAY_PATTERN =
-  /^([a-z]{3,})[-/. ]*(\d{1,2})(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d{2})$/i;
+  /^([a-z]{3,})[-/. ]*(\d{1,2})(?:st|nd|rd|th)?[-/., '’]+(\d{4}|\d{2})$/i;
 // A date cell formatted as a number: days since 30 December 1899, 1982 to 2064.
 const SERIAL_PATTERN = /^[3-5]\d{4}$/;
+const ESTIMATE_PATTERN =
+  /^(?:~|(?:c|ca|cb|cbb|circa|about|around|approx|est|early|mid|late|spring|summer|autumn|fall|winter)(?![a-z]))[-. ]*|\s*(?:\?|-?ish)$/gi;
 
 const padTwoDigits = number => String(number).padStart(2, '0');
 
@@ -65,15 +67,12 @@ export function listDateCandidates(dayText) {
   if (!match) {
     return null;
   }
-  const [, first, separator, second, third] = match;
-  const canStartWithYear = separator === '-' && dayText.length === 8;
+  const [, first, , second, third] = match;
+  const canStartWithYear = first.length === 2 && third.length === 2;
   const dates = {
     dayFirst: buildDate(third, second, first),
     monthFirst: buildDate(third, first, second),
-    yearFirst:
-      canStartWithYear && third.length === 2
-        ? buildDate(first, second, third)
-        : null,
+    yearFirst: canStartWithYear ? buildDate(first, second, third) : null,
   };
   return Object.fromEntries(Object.entries(dates).filter(([, date]) => date));
 }
@@ -87,8 +86,12 @@ export function parseDay(dayText, dateOrder) {
   }
   const candidates = listDateCandidates(dayText);
   if (candidates) {
-    const dates = [...new Set(Object.values(candidates))];
-    return dates.length === 1 ? dates[0] : candidates[dateOrder] ?? null;
+    const { dayFirst, monthFirst } = candidates;
+    const isAmbiguous = dayFirst && monthFirst && dayFirst !== monthFirst;
+    return (
+      candidates[dateOrder] ??
+      (isAmbiguous ? null : dayFirst ?? monthFirst ?? null)
+    );
   }
   const dayMonthMatch = DAY_MONTH_PATTERN.exec(dayText);
   if (dayMonthMatch) {
@@ -105,11 +108,15 @@ export function parseDay(dayText, dateOrder) {
     : null;
 }
 
-/** Reads 7/2025, 2025-07, July 2025, Jul-25 or 2025 as the period's first day. */
-export function parsePeriodStart(text) {
+/**
+ * Reads 7/2025, 2025-07, July 2025, Jul-25 or 2025 as the period's first day.
+ * Of "~2019" and "Spring 2021" it reads the year: seasons vary by hemisphere.
+ */
+export function parsePeriodStart(periodText) {
+  const text = periodText.replace(ESTIMATE_PATTERN, '');
   const monthMatch =
     /^(\d{1,2}|[a-z]{3,})[-/., ]+(\d{4})$/i.exec(text) ??
-    /^([a-z]{3})-(\d{2})$/i.exec(text);
+    /^([a-z]{3,})(?:-| ?['’])(\d{2})$/i.exec(text);
   if (monthMatch) {
     return buildDate(monthMatch[2], monthMatch[1], '1');
   }

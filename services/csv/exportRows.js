@@ -75,7 +75,7 @@ export function readExportRow(reader, row) {
   const fields = readFields(reader, row, RECORD_COLUMNS[type]);
   return {
     type,
-    snake: { id, name, speciesText: '' },
+    snake: { id, name, animalId: '', speciesText: '' },
     fields:
       type === 'snakes' ? completeSnakeFields(reader, row, fields) : fields,
   };

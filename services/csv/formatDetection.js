@@ -1,77 +1,54 @@
-import { DATE_ORDERS, listDateCandidates, splitDateTime } from './dateCells';
-import { forEachInBatches } from './forEachInBatches';
-import { GRAMS_PER_UNIT } from './units';
-import { parseQuantity } from './numberCells';
-import { createRowReader } from './rowReader';
-import { getSheetFields } from './sheetFields';
+import { DATE_ORDERS } from './dateCells';
+import { collectSamples } from './formatSamples';
+import { GRAMS_PER_UNIT, MAX_KILOGRAMS } from './units';
 
 // A reading is valid from 0 to 60 °C, which is 32 to 140 °F.
 const MAX_CELSIUS = 60;
 const MIN_FAHRENHEIT = 32;
-// The heaviest valid snake is 20 kg, so larger values cannot be kilograms.
-const MAX_KILOGRAMS = 20;
+const MAX_FAHRENHEIT = 140;
+// No enclosure is usually above 45 °C or below 45 °F.
+const USUAL_TEMPERATURE_BOUNDARY = 45;
+const SHORT_YEAR_SPAN = 2;
 
-const NUMERIC_KINDS = ['weight', 'temperature', 'percent', 'number'];
-const DATE_KINDS = ['date', 'instant'];
-const STARTS_WITH_YEAR_PATTERN = /^\d{4}/;
-
-/** Collects the distinct date and number cells that bear on the file's format. */
-async function collectSamples(table, layout, onProgress) {
-  const fields = getSheetFields(layout.sheetType).filter(
-    field => field.name in layout.columns,
+/** Returns the sample with the median value, on which a typo has no effect. */
+function findMedian(samples) {
+  const sorted = [...samples].sort(
+    (first, second) => first.value - second.value,
   );
-  const dateFields = fields.filter(({ kind }) => DATE_KINDS.includes(kind));
-  const numberFields = fields.filter(({ kind }) =>
-    NUMERIC_KINDS.includes(kind),
-  );
-  const reader = createRowReader(table, layout, {});
-  const dates = new Map();
-  const numbers = new Map();
-
-  function collectRow(row) {
-    for (const field of dateFields) {
-      const text = reader.readToken(row, field.name);
-      if (text && !STARTS_WITH_YEAR_PATTERN.test(text)) {
-        const { dayText } = splitDateTime(text);
-        if (!dates.has(dayText)) {
-          const candidates = listDateCandidates(dayText) ?? {};
-          dates.set(dayText, { text: dayText, row, candidates });
-        }
-      }
-    }
-    for (const field of numberFields) {
-      const text = reader.readToken(row, field.name);
-      if (!text) {
-        continue;
-      }
-      const columnUnit = reader.findStatedUnit(row, field.name);
-      const key = `${field.name} ${columnUnit} ${text}`;
-      if (!numbers.has(key)) {
-        const quantity = parseQuantity(text);
-        const unit = quantity?.unit ?? columnUnit;
-        numbers.set(key, quantity && { ...quantity, unit, text, row, field });
-      }
-    }
-  }
-
-  await forEachInBatches(table.rows, collectRow, onProgress);
-  return {
-    dates: [...dates.values()],
-    numbers: [...numbers.values()].filter(Boolean),
-  };
+  return sorted[Math.floor(sorted.length / 2)];
 }
 
-// Each function below returns `{ value }` when the file settles the matter or
+function getYearSpan(dates, orders) {
+  const years = dates
+    .flatMap(({ candidates }) =>
+      orders.flatMap(order => candidates[order] ?? []),
+    )
+    .map(date => parseInt(date, 10));
+  const distinctYears = [...new Set(years)];
+  return Math.max(...distinctYears) - Math.min(...distinctYears);
+}
+
+/** Read year first, the days of a dd/mm/yy file would spread over decades. */
+function listPlausibleOrders(dates) {
+  const yearLastOrders = DATE_ORDERS.filter(order => order !== 'yearFirst');
+  const maxSpan = Math.max(getYearSpan(dates, yearLastOrders), SHORT_YEAR_SPAN);
+  return getYearSpan(dates, ['yearFirst']) <= maxSpan
+    ? DATE_ORDERS
+    : yearLastOrders;
+}
+
+// Each detector returns `{ value }` when the file settles the matter or
 // it does not arise, and `{ sample, options }` when the keeper must answer.
 
 function detectDateOrder({ dates }) {
-  const realDates = dates.filter(
-    ({ candidates }) => Object.keys(candidates).length > 0,
+  const plausibleOrders = listPlausibleOrders(dates);
+  const realDates = dates.filter(({ candidates }) =>
+    plausibleOrders.some(order => order in candidates),
   );
-  const commonOrders = DATE_ORDERS.filter(order =>
+  const commonOrders = plausibleOrders.filter(order =>
     realDates.every(({ candidates }) => order in candidates),
   );
-  const orders = commonOrders.length > 0 ? commonOrders : DATE_ORDERS;
+  const orders = commonOrders.length > 0 ? commonOrders : plausibleOrders;
   const listOptions = ({ candidates }) =>
     orders
       .filter(order => order in candidates)
@@ -109,16 +86,29 @@ function detectSeparatorRole({ numbers }) {
 
 function detectTemperatureUnit({ numbers }) {
   const temperatures = numbers.filter(
-    ({ field, unit }) => field.kind === 'temperature' && unit === null,
+    ({ field, unit, value }) =>
+      field.kind === 'temperature' &&
+      unit === null &&
+      value >= 0 &&
+      value <= MAX_FAHRENHEIT,
   );
-  const canBeCelsius = temperatures.every(({ value }) => value <= MAX_CELSIUS);
-  const canBeFahrenheit = temperatures.every(
-    ({ value }) => value >= MIN_FAHRENHEIT,
-  );
-  if (temperatures.length === 0 || canBeCelsius !== canBeFahrenheit) {
-    return { value: canBeCelsius ? 'C' : 'F' };
+  const sample = findMedian(temperatures);
+  const hasValueBelow = limit =>
+    temperatures.some(({ value }) => value < limit);
+  const isCelsius =
+    !sample ||
+    (sample.value <= USUAL_TEMPERATURE_BOUNDARY &&
+      hasValueBelow(MIN_FAHRENHEIT) &&
+      temperatures.every(({ value }) => value <= MAX_CELSIUS));
+  if (isCelsius) {
+    return { value: 'C' };
   }
-  const [sample] = temperatures;
+  if (
+    sample.value > MAX_CELSIUS &&
+    !hasValueBelow(USUAL_TEMPERATURE_BOUNDARY)
+  ) {
+    return { value: 'F' };
+  }
   const options = ['C', 'F'].map(value => ({ value, result: sample.value }));
   return { sample, options };
 }
@@ -128,13 +118,11 @@ function detectWeightUnit({ numbers }) {
     ({ field, unit, ambiguousMark }) =>
       field.name === 'grams' && unit === null && !ambiguousMark,
   );
-  if (
-    weights.length === 0 ||
-    weights.some(({ value }) => value > MAX_KILOGRAMS)
-  ) {
+  const smallWeights = weights.filter(({ value }) => value <= MAX_KILOGRAMS);
+  if (smallWeights.length === 0 || smallWeights.length < weights.length / 2) {
     return { value: 'g' };
   }
-  const [sample] = weights;
+  const sample = findMedian(smallWeights);
   const options = Object.keys(GRAMS_PER_UNIT).map(value => ({
     value,
     result: sample.value,

@@ -2,6 +2,7 @@ import { toLocalDate } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { checkEntryRules } from '../entryRules';
 import { findInvalidField } from '../recordShapes';
+import { LOG_DATE_FIELDS } from '../recordTypes';
 import { RECORD_COLUMNS } from './exportFormat';
 import { readExportRow } from './exportRows';
 import { forEachInBatches } from './forEachInBatches';
@@ -11,8 +12,8 @@ import { EXPORT_SHEET_TYPE } from './sheetFields';
 import { readSheetRow } from './sheetRows';
 
 // An entry is one valid row: { rowNumber, type, snake, record, hasFileId,
-// firstWeight?, assumption? }. `snake` is what the row says about its snake,
-// and `record.snakeId` is provisional until the keeper has matched the snakes.
+// assumptions, isUnitAssumed?, firstWeight? }. `snake` is what the row says about
+// its snake, and `record.snakeId` is provisional until the snakes are matched.
 const PROVISIONAL_SNAKE_ID = 'unmatched';
 
 const REQUIRED_VALUE_KEYS = [
@@ -62,8 +63,17 @@ function buildRecord(type, fields, createdAt, context) {
   return record;
 }
 
-function buildEntry({ type, snake, fields, weight, assumption }, row, context) {
-  const createdAt = new Date(context.firstTime + row.number).toISOString();
+function buildEntry(content, row, context) {
+  const {
+    type,
+    snake,
+    fields,
+    weight,
+    assumptions = [],
+    isUnitAssumed,
+  } = content;
+  const createdAt =
+    fields.createdAt ?? new Date(context.firstTime + row.number).toISOString();
   const weightFields = weight && {
     ...weight,
     date: weight.date ?? toLocalDate(context.now),
@@ -76,7 +86,8 @@ function buildEntry({ type, snake, fields, weight, assumption }, row, context) {
     hasFileId: Boolean(fields.id),
     firstWeight:
       weight && buildRecord('weights', weightFields, createdAt, context),
-    assumption: weight?.date === null ? 'weighedToday' : assumption,
+    assumptions,
+    isUnitAssumed,
   };
 }
 
@@ -86,6 +97,26 @@ function checkCellCount(row, headers) {
     if (row.cells[index].trim() !== '') {
       throw new ImportError('csv.rowErrors.tooManyCells');
     }
+  }
+}
+
+function isNewestFirst(entries, dateField) {
+  const datesByName = new Map();
+  let balance = 0;
+  for (const { snake, record } of entries) {
+    const date = record[dateField];
+    const previousDate = datesByName.get(snake.name) ?? date;
+    balance += Number(previousDate > date) - Number(previousDate < date);
+    datesByName.set(snake.name, date);
+  }
+  return balance > 0;
+}
+
+/** Logs of one date sort by createdAt, which must follow the sheet's direction. */
+function reverseCreationOrder(entries) {
+  const instants = entries.map(({ record }) => record.createdAt);
+  for (const { record } of entries) {
+    record.createdAt = instants.pop();
   }
 }
 
@@ -109,6 +140,9 @@ export async function readEntries(
 
   function readEntry(row) {
     try {
+      if (row.isInOtherTable) {
+        throw new ImportError('csv.rowErrors.otherTable');
+      }
       checkCellCount(row, table.headers);
       entries.push(buildEntry(readRow(reader, row, sheetType), row, context));
     } catch (error) {
@@ -121,5 +155,9 @@ export async function readEntries(
   }
 
   await forEachInBatches(table.rows, readEntry, onProgress);
+  const dateField = LOG_DATE_FIELDS[sheetType];
+  if (dateField && isNewestFirst(entries, dateField)) {
+    reverseCreationOrder(entries);
+  }
   return { entries, skippedRows };
 }

@@ -1,10 +1,9 @@
 import { createId } from '../../utils/ids';
 import { flattenHistories } from '../historyService';
-import { LOG_TYPES } from '../recordTypes';
-import { findOpenShed } from '../shedService';
-import { createDuplicateFinder, haveSameContent } from './duplicateDetection';
 import { forEachInBatches } from './forEachInBatches';
 import { findRuleError } from './importEntries';
+import { createLogPlanner } from './logPlanning';
+import { findWeightOutliers } from './weightOutliers';
 
 const increment = (counts, name) => {
   counts[name] = (counts[name] ?? 0) + 1;
@@ -51,14 +50,27 @@ function resolveSnake(state, fileSnake) {
     : { snakeId: createSnake(state, fileSnake), isNew: true };
 }
 
-function planSnakeRow({ plan }, entry, { snakeId, isNew }) {
-  if (!isNew) {
-    increment(plan.duplicateCounts, 'snakes');
-  } else if (entry.firstWeight) {
-    plan.records.weights.push({ ...entry.firstWeight, snakeId });
-    if (entry.assumption) {
-      increment(plan.assumptionCounts, entry.assumption);
-    }
+function countAssumptions({ plan }, { assumptions }) {
+  assumptions.forEach(name => increment(plan.assumptionCounts, name));
+}
+
+function planSnakeRow(state, entry, target) {
+  const { firstWeight, assumptions } = entry;
+  if (target.isNew) {
+    countAssumptions(state, entry);
+  } else if (!state.countedSnakeIds.has(target.snakeId)) {
+    state.countedSnakeIds.add(target.snakeId);
+    increment(state.plan.duplicateCounts, 'snakes');
+  }
+  // A weight without a date would be added to a stored snake at every import.
+  if (firstWeight && (target.isNew || !assumptions.includes('weighedToday'))) {
+    const weightEntry = {
+      ...entry,
+      type: 'weights',
+      record: firstWeight,
+      assumptions: [],
+    };
+    planLogRow(state, weightEntry, target);
   }
 }
 
@@ -74,70 +86,20 @@ function planHabitatRow(state, entry, { snakeId, isNew }) {
   }
 }
 
-/** Returns 'new', 'duplicate' or, when the row contradicts its id, 'changed'. */
-function classifyLog(state, entry, log) {
-  const { type, hasFileId, snake } = entry;
-  const knownLog = hasFileId && state.logsById[type].get(log.id);
-  if (knownLog && haveSameContent(type, knownLog, log)) {
-    return 'duplicate';
-  }
-  // A row that was copied in a spreadsheet and then edited repeats an id.
-  if (knownLog && !state.repeatedIds.has(log.id)) {
-    return 'changed';
-  }
-  const isIdConclusive = hasFileId && !knownLog && snake.id === log.snakeId;
-  return !isIdConclusive && state.claimStoredLog(type, log)
-    ? 'duplicate'
-    : 'new';
-}
-
 function planLogRow(state, entry, { snakeId }) {
-  const { plan, logsById, snakeIdsInShed } = state;
-  const { type, record, assumption } = entry;
-  const log = { ...record, snakeId };
-  const status = classifyLog(state, entry, log);
-  const isOpenShed = type === 'sheds' && log.endDate === null;
-
+  const { plan, planLog, weightOutliers } = state;
+  const { status, log } = planLog(entry, snakeId);
   if (status === 'duplicate') {
-    increment(plan.duplicateCounts, type);
-  } else if (status === 'changed') {
-    skipEntry(state, entry, { key: 'csv.rowErrors.changed' });
-  } else if (isOpenShed && snakeIdsInShed.has(snakeId)) {
-    skipEntry(state, entry, { key: 'csv.rowErrors.secondOpenShed' });
+    increment(plan.duplicateCounts, entry.type);
+  } else if (status !== 'new') {
+    skipEntry(state, entry, { key: `csv.rowErrors.${status}` });
+  } else if (weightOutliers.has(entry)) {
+    const params = { number: log.grams };
+    skipEntry(state, entry, { key: 'csv.rowErrors.weightOutlier', params });
   } else {
-    if (logsById[type].has(log.id)) {
-      log.id = createId();
-    }
-    logsById[type].set(log.id, log);
-    plan.records[type].push(log);
-    if (isOpenShed) {
-      snakeIdsInShed.add(snakeId);
-    }
-    if (assumption) {
-      increment(plan.assumptionCounts, assumption);
-    }
+    plan.records[entry.type].push(log);
+    countAssumptions(state, entry);
   }
-}
-
-async function indexStoredLogs(histories) {
-  const records = flattenHistories(histories);
-  const logsById = {};
-  for (const type of LOG_TYPES) {
-    const logs = new Map();
-    await forEachInBatches(records[type], log => logs.set(log.id, log));
-    logsById[type] = logs;
-  }
-  return logsById;
-}
-
-async function findRepeatedIds(fileSnakes) {
-  const entries = fileSnakes.flatMap(fileSnake => fileSnake.entries);
-  const seenIds = new Set();
-  const repeatedIds = new Set();
-  await forEachInBatches(entries, ({ record }) =>
-    (seenIds.has(record.id) ? repeatedIds : seenIds).add(record.id),
-  );
-  return repeatedIds;
 }
 
 const ROW_PLANNERS = { snakes: planSnakeRow, habitats: planHabitatRow };
@@ -160,22 +122,20 @@ export async function planImport(
   const historiesById = new Map(
     histories.map(history => [history.snake.id, history]),
   );
-  const historiesInShed = histories.filter(({ sheds }) => findOpenShed(sheds));
   const state = {
     plan,
     now,
     tempUnit,
     historiesById,
     habitatIds: new Set(histories.map(({ habitat }) => habitat?.id)),
-    logsById: await indexStoredLogs(histories),
-    repeatedIds: await findRepeatedIds(fileSnakes),
-    claimStoredLog: createDuplicateFinder(historiesById),
-    snakeIdsInShed: new Set(historiesInShed.map(({ snake }) => snake.id)),
+    countedSnakeIds: new Set(),
+    weightOutliers: findWeightOutliers(fileSnakes),
   };
   const rows = fileSnakes.flatMap(fileSnake => {
     const target = resolveSnake(state, fileSnake);
     return fileSnake.entries.map(entry => ({ entry, target }));
   });
+  state.planLog = await createLogPlanner(rows, state);
 
   function planRow({ entry, target }) {
     if (target.error) {

@@ -1,56 +1,32 @@
 import { toLocalDate } from '../../utils/dates';
 import { roundToDecimals } from '../../utils/numbers';
 import { toCelsius } from '../../utils/temperature';
-import { normalizeText } from '../../utils/text';
 import { TEMPERATURE_UNITS } from '../recordTypes';
-import { getColumnName } from './csvTable';
+import { createCellReader } from './cellReader';
 import {
   parseDay,
   parsePeriodStart,
   parseTimeOnDate,
   splitDateTime,
 } from './dateCells';
-import { ImportError } from './ImportError';
+import { memoize } from './memoize';
 import { convertToGrams, parseQuantity } from './numberCells';
-import { findUnitInText, GRAMS_PER_UNIT } from './units';
-import { foldCharacters, listMainTerms } from './vocabulary';
+import { isWeightUnit } from './units';
 
-const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/?a|null|unknown)$/i;
-const ISO_INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
-const LONG_TEXT_PATTERN = /^([^]{40})[^]+$/;
+const ISO_INSTANT_PATTERN =
+  /^\d{4}-\d{2}-\d{2}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 const MIDNIGHT_PATTERN = /^00:00(?![:\d.]*[1-9])/;
 
 /**
- * Returns functions that read one field of one row as a typed value. Each
+ * Extends the cell reader with functions that read a typed value. Each
  * returns null for a blank cell and throws ImportError for an unreadable one.
  */
-export function createRowReader(table, { columns }, format) {
-  const headerUnits = table.headers.map(findUnitInText);
-
-  const hasColumn = field => field in columns;
-  const readCell = (row, field) => row.cells[columns[field]] ?? '';
-  const readText = (row, field) => readCell(row, field).trim();
-
-  /** Like readText, but a placeholder such as "n/a" counts as blank. */
-  function readValue(row, field) {
-    const text = readText(row, field);
-    return text === '' || PLACEHOLDER_PATTERN.test(text) ? null : text;
-  }
-
-  /** Like readValue, for text that is parsed instead of being stored. */
-  function readToken(row, field) {
-    // Most cells of an export are empty, so they are dismissed first.
-    const text = row.cells[columns[field]] ? readValue(row, field) : null;
-    return text && foldCharacters(text);
-  }
-
-  function createCellError(reason, row, field, params) {
-    return new ImportError(`csv.rowErrors.${reason}`, {
-      column: getColumnName(table, columns[field]),
-      text: readText(row, field).replace(LONG_TEXT_PATTERN, '$1…'),
-      ...params,
-    });
-  }
+export function createRowReader(table, layout, format) {
+  const cellReader = createCellReader(table, layout);
+  const { readToken, findStatedUnit, createCellError } = cellReader;
+  const getQuantity = memoize(parseQuantity);
+  const getDay = memoize(dayText => parseDay(dayText, format.dateOrder));
 
   /** Wraps `parseText`, which returns null for text that it cannot read. */
   function defineReader(reason, parseText) {
@@ -64,18 +40,9 @@ export function createRowReader(table, { columns }, format) {
     };
   }
 
-  /** Returns the unit given by the column's header or the row's unit cell. */
-  function findStatedUnit(row, field) {
-    const usesUnitCell = ['grams', 'warmC', 'coolC'].includes(field);
-    const unitText = usesUnitCell ? readValue(row, 'unit') : null;
-    return unitText
-      ? findUnitInText(unitText) ?? unitText
-      : headerUnits[columns[field]];
-  }
-
   function parseInstant(text, timeColumnText) {
     const { dayText, timeText } = splitDateTime(text);
-    const date = parseDay(dayText, format.dateOrder);
+    const date = getDay(dayText);
     return date && parseTimeOnDate(timeColumnText || timeText || '0:00', date);
   }
 
@@ -83,14 +50,17 @@ export function createRowReader(table, { columns }, format) {
     const { dayText, timeText } = splitDateTime(text);
     // Other trackers write a plain date as midnight UTC.
     if (timeText === '' || MIDNIGHT_PATTERN.test(timeText)) {
-      return parseDay(dayText, format.dateOrder);
+      return getDay(dayText);
     }
     const instant = parseInstant(text);
     return instant && toLocalDate(instant);
   }
 
   function parseIsoInstant(text, row) {
-    if (ISO_INSTANT_PATTERN.test(text) && new Date(text).toJSON() === text) {
+    if (
+      ISO_INSTANT_PATTERN.test(text) &&
+      getDay(text.slice(0, ISO_DATE_LENGTH))
+    ) {
       return text;
     }
     const timeText = readToken(row, 'time');
@@ -101,10 +71,10 @@ export function createRowReader(table, { columns }, format) {
   }
 
   function parseGrams(text, row, field) {
-    const quantity = parseQuantity(text);
+    const quantity = getQuantity(text);
     const defaultUnit = field === 'grams' ? format.weightUnit : 'g';
     const unit = quantity?.unit ?? findStatedUnit(row, field) ?? defaultUnit;
-    if (!quantity || !Object.keys(GRAMS_PER_UNIT).includes(unit)) {
+    if (!quantity || !isWeightUnit(unit)) {
       return null;
     }
     if (unit !== 'g') {
@@ -119,7 +89,7 @@ export function createRowReader(table, { columns }, format) {
   }
 
   function parseCelsius(text, row, field) {
-    const quantity = parseQuantity(text);
+    const quantity = getQuantity(text);
     const unit =
       quantity?.unit ?? findStatedUnit(row, field) ?? format.temperatureUnit;
     return quantity && TEMPERATURE_UNITS.includes(unit)
@@ -128,7 +98,7 @@ export function createRowReader(table, { columns }, format) {
   }
 
   function parsePercent(text, row, field) {
-    const quantity = parseQuantity(text);
+    const quantity = getQuantity(text);
     if (!quantity || (quantity.unit ?? '%') !== '%') {
       return null;
     }
@@ -140,30 +110,20 @@ export function createRowReader(table, { columns }, format) {
   }
 
   function parseNumber(text) {
-    const quantity = parseQuantity(text);
+    const quantity = getQuantity(text);
     return quantity?.unit === null ? quantity.value : null;
   }
 
-  /** `terms` is a Map from each accepted spelling to its value. */
-  function readTerm(row, field, terms) {
-    const text = readToken(row, field);
-    const value = text && terms.get(normalizeText(text).replace(/[.!]$/, ''));
-    if (value === undefined) {
-      const params = { terms: listMainTerms(terms).join(', ') };
-      throw createCellError('term', row, field, params);
-    }
-    return value;
+  /** Tells whether the cell, its header or the row names the value's unit. */
+  function hasUnit(row, field) {
+    const quantity = getQuantity(readToken(row, field) ?? '');
+    return Boolean(quantity?.unit ?? findStatedUnit(row, field));
   }
 
   return {
-    hasColumn,
-    readCell,
-    readText,
-    readValue,
-    readToken,
-    findStatedUnit,
-    createCellError,
-    readDate: defineReader('date', parseDate),
+    ...cellReader,
+    hasUnit,
+    readDate: defineReader('date', memoize(parseDate)),
     readHatchDate: defineReader(
       'date',
       text => parseDate(text) ?? parsePeriodStart(text),
@@ -173,6 +133,5 @@ export function createRowReader(table, { columns }, format) {
     readCelsius: defineReader('temperature', parseCelsius),
     readPercent: defineReader('number', parsePercent),
     readNumber: defineReader('number', parseNumber),
-    readTerm,
   };
 }

@@ -1,26 +1,51 @@
+import {
+  holdsAnimalIds,
+  holdsEvents,
+  holdsExtraOunces,
+  holdsOutcomes,
+  holdsPrey,
+  holdsPreyCounts,
+  holdsPreyWeights,
+  holdsShedMarks,
+  holdsWeighDates,
+} from './columnRecognizers';
 import { EXPORT_FIELDS } from './exportFormat';
 
 /** The sheet type of the app's own export, which holds every record type. */
 export const EXPORT_SHEET_TYPE = 'export';
 
-// `aliases` are a field's usual headers, best first, in the form that
-// `normalizeHeader` returns: lower case, without spaces, punctuation or units.
-const defineField = (name, kind, aliases, isRequired = false) => ({
+// `aliases` are the keys of a field's usual headers, best first: see
+// headerNames.js. `recognize` can claim a column when no alias is present.
+// An earlier field of a sheet takes a column before a later one.
+const defineField = (name, kind, aliases, options) => ({
   name,
   kind,
-  aliases: aliases.trim().split(/\s+/),
-  isRequired,
+  aliases: aliases.match(/\S+/g) ?? [],
+  ...options,
 });
+
+const REQUIRED = { isRequired: true };
 
 const NAME_ALIASES = `snakename animalname petname reptilename name snake animal
   pet reptile title nickname animalid snakeid id`;
 const DATE_ALIASES = 'date datetime dateandtime timestamp day when logdate';
 const WEIGHT_ALIASES = `weight bodyweight snakeweight currentweight lastweight
-  latestweight mass wt grams g kg oz lb lbs`;
+  latestweight mass wt`;
 const WEIGH_DATE_ALIASES = `weighdate weightdate dateweighed weighedon weighed
   lastweighed weighindate`;
 
+/** The keys of date headers that say nothing about the type of a sheet. */
+export const PLAIN_DATE_KEYS = DATE_ALIASES.split(' ');
+
+export const NAME_KEYS = NAME_ALIASES.split(/\s+/);
+
 const SNAKE = defineField('name', 'text', NAME_ALIASES);
+const ANIMAL_ID = defineField('animalId', 'text', 'animalid snakeid petid', {
+  recognize: holdsAnimalIds,
+});
+const OUNCES = defineField('ounces', 'number', '', {
+  recognize: holdsExtraOunces,
+});
 const SPECIES = defineField(
   'species',
   'text',
@@ -30,6 +55,7 @@ const EVENT = defineField(
   'event',
   'text',
   'recordtype eventtype event activitytype activity logtype action',
+  { recognize: holdsEvents },
 );
 const UNIT = defineField('unit', 'text', 'unit units weightunit tempunit');
 const NOTES = defineField(
@@ -38,9 +64,11 @@ const NOTES = defineField(
   'notes note comments comment remarks description details memo',
 );
 
+const LOG_FIELDS = [ANIMAL_ID, SPECIES, EVENT];
+
 const SHEET_FIELDS = {
   snakes: [
-    defineField('name', 'text', NAME_ALIASES, true),
+    defineField('name', 'text', NAME_ALIASES, REQUIRED),
     { ...SPECIES, aliases: [...SPECIES.aliases, 'type', 'kind'] },
     defineField('sex', 'text', 'sex gender'),
     defineField(
@@ -51,17 +79,25 @@ const SHEET_FIELDS = {
     ),
     defineField('morph', 'text', 'morph morphs traits genetics genes'),
     defineField('rack', 'text', 'rack rackname location enclosure tub'),
+    OUNCES,
     defineField('grams', 'weight', WEIGHT_ALIASES),
-    defineField('weighDate', 'date', WEIGH_DATE_ALIASES),
+    defineField('weighDate', 'date', WEIGH_DATE_ALIASES, {
+      recognize: holdsWeighDates,
+    }),
     UNIT,
   ],
   weights: [
     SNAKE,
-    defineField('date', 'date', `${WEIGH_DATE_ALIASES} ${DATE_ALIASES}`, true),
-    defineField('grams', 'weight', WEIGHT_ALIASES, true),
+    defineField(
+      'date',
+      'date',
+      `${WEIGH_DATE_ALIASES} ${DATE_ALIASES}`,
+      REQUIRED,
+    ),
+    OUNCES,
+    defineField('grams', 'weight', WEIGHT_ALIASES, REQUIRED),
     UNIT,
-    SPECIES,
-    EVENT,
+    ...LOG_FIELDS,
   ],
   feedings: [
     SNAKE,
@@ -70,12 +106,19 @@ const SHEET_FIELDS = {
       'date',
       `feedingdate feeddate datefed fedon fedat dateoffered ${DATE_ALIASES}
       lastfed`,
-      true,
+      REQUIRED,
     ),
     defineField(
       'prey',
       'text',
       `preytype foodtype feedertype prey food feeder preyitem fooditem meal item`,
+      { recognize: holdsPrey },
+    ),
+    defineField(
+      'preyGrams',
+      'weight',
+      'preyweight foodweight feederweight mealweight preygrams preymass',
+      { recognize: holdsPreyWeights },
     ),
     defineField(
       'preySize',
@@ -83,26 +126,28 @@ const SHEET_FIELDS = {
       'preystage preysize foodsize feedersize mealsize stage size',
     ),
     defineField(
-      'preyGrams',
-      'weight',
-      'preyweight foodweight feederweight mealweight preygrams preymass',
-    ),
-    defineField(
       'preyCount',
       'number',
-      'preycount quantity qty count howmany number amount items',
+      'preycount quantity qty count howmany numberofprey numberfed items',
+      { recognize: holdsPreyCounts },
     ),
     defineField(
       'outcome',
       'text',
-      `outcome ate eaten accepted result response took taken dideat eat success
-      fed status`,
+      `outcome feedingoutcome ate ateit eaten accepted consumed acceptedrefused
+      acceptedorrefused aterefused ateorrefused result feedingresult feedresult
+      response feedingresponse feedresponse took taken dideat diditeat didheeat
+      didsheeat eat success fed feedingstatus feedstatus status`,
+      { recognize: holdsOutcomes },
     ),
     defineField('refused', 'text', 'refused refusal rejected wasrefused'),
-    defineField('regurgitated', 'text', 'regurgitated regurgitation regurge'),
+    defineField(
+      'regurgitated',
+      'text',
+      'regurgitated regurgitation regurge regurg',
+    ),
     NOTES,
-    SPECIES,
-    EVENT,
+    ...LOG_FIELDS,
   ],
   readings: [
     SNAKE,
@@ -110,7 +155,7 @@ const SHEET_FIELDS = {
       'date',
       'instant',
       `takenat readingdate recordedat ${DATE_ALIASES} time`,
-      true,
+      REQUIRED,
     ),
     defineField('time', 'text', 'time timeofday hour'),
     defineField(
@@ -126,8 +171,7 @@ const SHEET_FIELDS = {
     ),
     defineField('humidity', 'percent', 'humidity relativehumidity rh hum'),
     UNIT,
-    SPECIES,
-    EVENT,
+    ...LOG_FIELDS,
   ],
   sheds: [
     SNAKE,
@@ -143,8 +187,11 @@ const SHEET_FIELDS = {
       `enddate shedenddate shedend completiondate completeddate datecompleted
       finishdate sheddate dateshed sheddingdate shedon end ended finished
       ${DATE_ALIASES} completed shed lastshed to`,
-      true,
+      REQUIRED,
     ),
+    defineField('didShed', 'text', 'didshed shedding', {
+      recognize: holdsShedMarks,
+    }),
     defineField(
       'quality',
       'text',
@@ -152,8 +199,7 @@ const SHEET_FIELDS = {
       onepiece result status`,
     ),
     NOTES,
-    SPECIES,
-    EVENT,
+    ...LOG_FIELDS,
   ],
 };
 

@@ -1,28 +1,21 @@
 import { normalizeText } from '../../utils/text';
-import { ImportError } from './ImportError';
-import { parsePrey } from './preyCells';
+import { readFeeding } from './feedingRows';
+import { ImportError, readOptional } from './ImportError';
+import { convertToGrams } from './numberCells';
 import { findGuideByName } from './speciesMatching';
 import {
   EVENT_TERMS,
   FLAG_TERMS,
-  OUTCOME_TERMS,
+  getFirstClause,
+  normalizeTerm,
   QUALITY_TERMS,
   SEX_TERMS,
 } from './vocabulary';
 
-// Each reader returns `{ fields, assumption? }`. An assumption names a value
+// Each reader returns `{ fields, assumptions? }`. An assumption names a value
 // that the row did not give, so that the review can disclose it.
 
-function readNotes(reader, row, remarks = []) {
-  const notes = reader.readText(row, 'notes').replace(/\r\n?/g, '\n');
-  return [remarks.join(', '), notes].filter(Boolean).join('\n');
-}
-
-function requireValue(reader, row, field) {
-  if (reader.readValue(row, field) === null) {
-    throw reader.createCellError('blank', row, field);
-  }
-}
+const OUNCES_PER_POUND = 16;
 
 /** Returns the fields of a snake of which only the name and species are known. */
 export function buildSnakeFields(name, speciesText) {
@@ -41,79 +34,74 @@ export function buildSnakeFields(name, speciesText) {
   };
 }
 
+/** Reads the weight, which may be split into a pound and an ounce column. */
+function readBodyGrams(reader, row) {
+  const ounces = reader.readNumber(row, 'ounces');
+  if (ounces === null) {
+    return reader.readGrams(row, 'grams');
+  }
+  const pounds = reader.readNumber(row, 'grams') ?? 0;
+  // Otherwise the columns may each hold the whole weight.
+  const isSplit =
+    pounds === 0 || (Number.isInteger(pounds) && ounces < OUNCES_PER_POUND);
+  if (!isSplit) {
+    throw new ImportError('csv.rowErrors.poundsAndOunces');
+  }
+  return convertToGrams(pounds * OUNCES_PER_POUND + ounces, 'oz');
+}
+
+function readSex(reader, row) {
+  const text = reader.readToken(row, 'sex') ?? '';
+  return (
+    SEX_TERMS.get(getFirstClause(text)) ??
+    reader.readTerm(row, 'sex', SEX_TERMS)
+  );
+}
+
+function readFirstWeight(reader, row) {
+  const grams = readBodyGrams(reader, row);
+  // Sales sites write 0 for a snake that was not weighed.
+  return grams ? { grams, date: reader.readDate(row, 'weighDate') } : null;
+}
+
+/** An unreadable optional cell is left out, and does not cost the snake. */
 function readSnake(reader, row, { name, speciesText }) {
-  const grams = reader.readGrams(row, 'grams');
+  const sex = readOptional(() => readSex(reader, row));
+  const hatchDate = readOptional(() => reader.readHatchDate(row, 'hatchDate'));
+  const weight = readOptional(() => readFirstWeight(reader, row));
   return {
     fields: {
       ...buildSnakeFields(name, speciesText),
-      sex: reader.readTerm(row, 'sex', SEX_TERMS) ?? 'unknown',
-      hatchDate: reader.readHatchDate(row, 'hatchDate'),
+      sex: sex.value ?? 'unknown',
+      hatchDate: hatchDate.value,
       morph: reader.readValue(row, 'morph') ?? '',
       rack: reader.readValue(row, 'rack') ?? '',
     },
-    // Sales sites write 0 for a snake that was not weighed.
-    weight: grams ? { grams, date: reader.readDate(row, 'weighDate') } : null,
+    weight: weight.value,
+    assumptions: [
+      sex.isUnreadable && 'unreadableSex',
+      hatchDate.isUnreadable && 'unreadableHatchDate',
+      weight.isUnreadable && 'unreadableWeight',
+      weight.value?.date === null && 'weighedToday',
+    ].filter(Boolean),
   };
 }
 
 function readWeight(reader, row) {
-  requireValue(reader, row, 'date');
-  requireValue(reader, row, 'grams');
+  reader.requireValue(row, 'date');
   const date = reader.readDate(row, 'date');
-  return { fields: { date, grams: reader.readGrams(row, 'grams') } };
-}
-
-function readOutcome(reader, row) {
-  const isFlagged = field => reader.readTerm(row, field, FLAG_TERMS) === 'yes';
-  if (isFlagged('regurgitated')) {
-    return 'regurgitated';
+  const grams = readBodyGrams(reader, row);
+  if (grams === null) {
+    throw reader.createCellError('blank', row, 'grams');
   }
-  if (isFlagged('refused')) {
-    return 'refused';
-  }
-  if (reader.hasColumn('outcome')) {
-    requireValue(reader, row, 'outcome');
-    return reader.readTerm(row, 'outcome', OUTCOME_TERMS);
-  }
-  if (reader.hasColumn('refused')) {
-    return 'accepted';
-  }
-  // Without an outcome column, keepers write "refused" by the prey or start the
-  // notes with it. Later words may be about another day: "ate after refusing".
-  const [firstNoteWord] = readNotes(reader, row).split(/\s/);
-  const text = `${reader.readText(row, 'prey')} ${firstNoteWord}`;
-  if (/\bregurg/i.test(text)) {
-    return 'regurgitated';
-  }
-  return /\brefus/i.test(text) ? 'refused' : null;
-}
-
-function readFeeding(reader, row) {
-  requireValue(reader, row, 'date');
-  const date = reader.readDate(row, 'date');
-  const prey = parsePrey(
-    reader.readValue(row, 'prey') ?? '',
-    reader.readValue(row, 'preySize') ?? '',
-  );
-  const outcome = readOutcome(reader, row);
-  const preyCount = reader.readNumber(row, 'preyCount') ?? prey.preyCount;
   return {
-    fields: {
-      date,
-      preyType: prey.preyType,
-      preyStage: prey.preyStage,
-      preyGrams: reader.readGrams(row, 'preyGrams') || null,
-      // A count of 0 on a refusal is the number eaten, not the number offered.
-      preyCount: outcome === 'refused' ? preyCount || 1 : preyCount,
-      outcome: outcome ?? 'accepted',
-      notes: readNotes(reader, row, prey.remarks),
-    },
-    assumption: outcome ? null : 'accepted',
+    fields: { date, grams },
+    isUnitAssumed: !reader.hasUnit(row, 'grams'),
   };
 }
 
 function readReading(reader, row) {
-  requireValue(reader, row, 'date');
+  reader.requireValue(row, 'date');
   return {
     fields: {
       takenAt: reader.readInstant(row, 'date'),
@@ -124,12 +112,28 @@ function readReading(reader, row) {
   };
 }
 
+/** A diary's Shed column has a mark or a quality on the day of a shed. */
+function readDiaryQuality(reader, row) {
+  if (!reader.hasColumn('didShed')) {
+    return null;
+  }
+  const flag = FLAG_TERMS.get(
+    normalizeTerm(reader.readToken(row, 'didShed') ?? 'no'),
+  );
+  if (flag === 'no') {
+    throw reader.createCellError('noShed', row, 'didShed');
+  }
+  return flag ? null : reader.readTerm(row, 'didShed', QUALITY_TERMS);
+}
+
 function readShed(reader, row) {
+  const diaryQuality = readDiaryQuality(reader, row);
   const startDate = reader.readDate(row, 'startDate');
-  const quality = reader.readTerm(row, 'quality', QUALITY_TERMS);
+  const quality =
+    reader.readTerm(row, 'quality', QUALITY_TERMS) ?? diaryQuality;
   // Only a shed with a start date and no quality yet can be in progress.
   if (startDate === null || quality !== null) {
-    requireValue(reader, row, 'endDate');
+    reader.requireValue(row, 'endDate');
   }
   const endDate = reader.readDate(row, 'endDate');
   const lacksQuality = endDate !== null && quality === null;
@@ -139,9 +143,9 @@ function readShed(reader, row) {
       endDate,
       quality: lacksQuality ? 'complete' : quality,
       resolvedDate: null,
-      notes: readNotes(reader, row),
+      notes: reader.readNotes(row),
     },
-    assumption: lacksQuality ? 'complete' : null,
+    assumptions: lacksQuality ? ['complete'] : [],
   };
 }
 
@@ -163,13 +167,15 @@ function checkEventType(reader, row, sheetType) {
 /** Reads one row of a keeper's own sheet of `sheetType` to an entry. */
 export function readSheetRow(reader, row, sheetType) {
   checkEventType(reader, row, sheetType);
-  const name = reader.readText(row, 'name').replace(/\s+/g, ' ');
+  const animalId = reader.readValue(row, 'animalId') ?? '';
+  const name = reader.readText(row, 'name').replace(/\s+/g, ' ') || animalId;
   if (name === '' && reader.hasColumn('name')) {
     throw reader.createCellError('blank', row, 'name');
   }
   const snake = {
     id: null,
     name,
+    animalId,
     speciesText: reader.readValue(row, 'species') ?? '',
   };
   return { type: sheetType, snake, ...READERS[sheetType](reader, row, snake) };

@@ -25,6 +25,10 @@ const GUIDES_BY_NAME = new Map(
   ),
 );
 
+/** Returns a key that is equal for spellings of one species, or '' for none. */
+export const getSpeciesKey = text =>
+  findGuideByName(text)?.id ?? normalizeSpecies(text);
+
 /** Returns the guide for a species as a keeper writes it, or null. */
 export function findGuideByName(text) {
   return GUIDES_BY_NAME.get(normalizeSpecies(text)) ?? null;

@@ -7,6 +7,13 @@ export const GRAMS_PER_UNIT = {
   lb: 453.59237,
 };
 
+/** The heaviest valid snake is 20 kg, so larger values cannot be kilograms. */
+export const MAX_KILOGRAMS = 20;
+
+const WEIGHT_UNITS = Object.keys(GRAMS_PER_UNIT);
+
+export const isWeightUnit = unit => WEIGHT_UNITS.includes(unit);
+
 const UNITS = createLookup({
   g: 'g, gr, gm, gms, gram, grams',
   kg: 'kg, kgs, kilo, kilos, kilogram, kilograms',

@@ -17,6 +17,13 @@ export function splitWords(text) {
   return normalizeText(spacedText).match(/[a-z0-9]+/g) ?? [];
 }
 
+/** Reduces a cell such as "Yes." to the form in which terms are listed. */
+export const normalizeTerm = text => normalizeText(text).replace(/[.!]$/, '');
+
+/** Reduces "Female (probed)" to "female", and "No - in blue" to "no". */
+export const getFirstClause = text =>
+  normalizeTerm(text.split(/[,;(]| [-–—] /)[0]);
+
 /** Turns `{ value: 'term, other term' }` into a Map from term to value. */
 export function createLookup(termsByValue) {
   return new Map(
@@ -67,7 +74,9 @@ export const SEX_TERMS = createLookup({
 /** Values of an "Event" column, for a sheet that mixes several logs. */
 export const EVENT_TERMS = createLookup({
   weights: 'weight, weights, weighed, weighing, weigh in, weigh-in',
-  feedings: 'feeding, feedings, feed, fed, meal, ate',
+  feedings: `feeding, feedings, feed, fed, meal, ate, refused, refusal,
+    refused food, refused meal, food refused, rejected, did not eat,
+    regurgitation, regurgitated, regurge, regurg`,
   readings: 'reading, readings, temperature, humidity, environment',
   sheds: 'shed, sheds, shedding',
 });

@@ -106,6 +106,17 @@ test('Share history exports one snake, in a file named after it', async () => {
   expect(listSnakeNames(file)).toEqual(['Ember']);
 });
 
+test('Share history leaves out that a snake was rehomed', async () => {
+  const { shareSheet } = await renderCollection();
+  await pressButton('1 archived snake');
+  await pressButton(/Rehomed on/);
+
+  await chooseMenuItem('Share history');
+
+  const [snakeRow] = parseRows(shareSheet.sharedFiles[0]);
+  expect(snakeRow).toMatchObject({ snake_name: 'Atlas', archive_reason: '' });
+});
+
 test('a running export shows progress and ignores another tap', async () => {
   const { exportStore } = await renderCollection();
   exportStore.writeFile.mockReturnValue(new Promise(() => {}));

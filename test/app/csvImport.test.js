@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { i18n } from '../../locales/i18n';
 import { createRepository } from '../../repositories/repository';
 import { MAX_FILE_MEGABYTES } from '../../services/csv/csvFile';
 import { fillFields, press, pressButton } from '../actions';
@@ -46,6 +47,16 @@ describe('the app’s own export', () => {
     await pressButton('Go to Overview');
 
     expect(screen.getByRole('button', { name: /^Ember, / })).toBeVisible();
+  });
+
+  test('says in the review that a snake will be archived', async () => {
+    const archive = { reason: 'died', date: '2026-01-04' };
+
+    await openImportFile(
+      await exportCsvText([buildHistory({ snake: { archive } })]),
+    );
+
+    expect(screen.getByText('1 snake is archived')).toBeVisible();
   });
 
   test('has nothing to add the second time', async () => {
@@ -218,6 +229,27 @@ test('the keeper picks among several snakes with one name', async () => {
   await pressButton('Import');
 
   expect(getRecords().weights).toMatchObject([{ snakeId: 'B' }]);
+});
+
+test('an archived namesake is put to the keeper', async () => {
+  const archive = { reason: 'died', date: '2026-01-04' };
+  await openImportFile(WEIGHT_SHEET, [
+    buildHistory({ snake: { name: 'Atlas', archive } }),
+  ]);
+
+  await pressButton('Next');
+
+  expect(screen.getByText('An archived snake has this name')).toBeVisible();
+});
+
+test('a search among stored snakes says when nothing matches', async () => {
+  await openImportFile(WEIGHT_SHEET, buildNamedHistories(...'BCDEFGHIJKLM'));
+  await pressButton('Next');
+  await pressButton(/^Atlas/);
+
+  fillFields({ 'Search snakes': 'Zoe' });
+
+  expect(screen.getByText(i18n.t('common.search.emptyTitle'))).toBeVisible();
 });
 
 describe('a failed write', () => {

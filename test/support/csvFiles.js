@@ -41,7 +41,7 @@ export async function importCsvText(
 ) {
   const context = { histories, now, tempUnit: 'C' };
   const table = await parseTable(text);
-  const layout = detectLayout(table.headers);
+  const layout = detectLayout(table.headers, table.rows);
   const { format, questions } = await detectFormat(table, layout);
   const { entries, skippedRows } = await readEntries(
     { table, layout, format: { ...format, ...answers } },

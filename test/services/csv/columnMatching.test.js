@@ -16,6 +16,9 @@ test.each([
   ['Snake,Date,Result,Notes', 'feedings'],
   ['Timestamp,Temperature (°F),Relative humidity (%)', 'readings'],
   ['Snake,Shed date', 'sheds'],
+  ['Snake,Date,Shed,Notes', 'sheds'],
+  ['Date,Luna,Max', 'weights'],
+  ['Date,Weight (g),Weight (oz)', 'weights'],
   ['Snake,Date,Quality,Notes', 'sheds'],
   ['record_type,snake_id,snake_name,date', 'export'],
 ])('the columns %s are a sheet of %s', (headerRow, expectedType) => {
@@ -31,6 +34,18 @@ test.each([
   'Mass*',
 ])('%s is the weight column', header => {
   expect(matchColumns(['Date', header], 'weights').columns.grams).toBe(1);
+});
+
+test.each([
+  ['Temp (cool side),Temp (warm side)', { coolC: 0, warmC: 1 }],
+  ['Temp Hot,Temp Cold', { warmC: 0, coolC: 1 }],
+  ['Temp (room),Date (dd/mm/yyyy)', { date: 1 }],
+  ['Humidity (left),Humidity (right)', {}],
+  ['Temp,Temp', {}],
+])('the reading columns %s are matched as %j', (headerRow, expectedColumns) => {
+  expect(matchColumns(headerRow.split(','), 'readings').columns).toEqual(
+    expectedColumns,
+  );
 });
 
 test('a name column is preferred to an id column', () => {

@@ -20,6 +20,8 @@ test.each([
   '17 Mar 2025',
   '17\u00a0Mar\u00a02025',
   '17-MAR-25',
+  "17 Mar '25",
+  'Mar 17 ’25',
   '17th of March 2025',
   'March 17, 2025',
   'Mon, Mar 17th 2025',
@@ -80,6 +82,22 @@ test('25-03-02 may start with the day or the year', async () => {
   ]);
 });
 
+test('dates with slashes may start with a two-digit year', async () => {
+  const plan = await importDates(['25/03/17', '25/04/20', '26/01/05'], {
+    dateOrder: 'yearFirst',
+  });
+
+  expect(plan.questions).toMatchObject([{ name: 'dateOrder' }]);
+  expect(listDates(plan)).toEqual(['2025-03-17', '2025-04-20', '2026-01-05']);
+});
+
+test('year first is not offered when it spreads one month over decades', async () => {
+  const plan = await importDates(['03/01/25', '17/01/25']);
+
+  expect(plan.questions).toEqual([]);
+  expect(listDates(plan)).toEqual(['2025-01-03', '2025-01-17']);
+});
+
 test('the answer decides the order', async () => {
   const plan = await importDates(['03/04/2025'], { dateOrder: 'monthFirst' });
 
@@ -116,6 +134,8 @@ test.each([
   ['July 2025', '2025-07-01'],
   ['Jul-25', '2025-07-01'],
   ['2019', '2019-01-01'],
+  ['~2019', '2019-01-01'],
+  ['Spring 2021', '2021-01-01'],
   ['unknown', null],
 ])('the hatch date %s is %s', async (cell, expectedDate) => {
   const { records } = await importCsvText(`Name,Hatched\nAtlas,${cell}`);

@@ -26,6 +26,10 @@ describe('weights', () => {
     ['Weight oz', '10', 283.5],
     ['weight_lbs', '2', 907.2],
     ['Weight;Unit', '2;kg', 2000],
+    ['lbs;oz', '2;14', 1304.1],
+    ['Weight (lb);Weight (oz)', ';14', 396.9],
+    ['Weight (prey);Weight (snake)', '60;640', 640],
+    ['Weight (previous);Weight (current)', '600;640', 640],
   ])(
     'under %s, %s is %d g, with no question',
     async (header, cell, expectedGrams) => {
@@ -88,6 +92,40 @@ describe('weights', () => {
     expect(listGrams(plan)).toEqual([1200, 1400]);
   });
 
+  test('one typo among kilograms does not make them grams', async () => {
+    const plan = await importColumn('Weight', ['4.2', '4.4', '45'], {
+      weightUnit: 'kg',
+    });
+
+    expect(listQuestions(plan)).toEqual(['weightUnit']);
+    expect(listGrams(plan)).toEqual([4200, 4400]);
+  });
+
+  test.each([[['880', '960', '1.05 kg', '1.2']], [['1.2', '1250', '1300']]])(
+    '1.2 in %j is skipped, not read as grams',
+    async cells => {
+      const plan = await importColumn('Weight', cells);
+
+      expect(plan.skippedRows).toMatchObject([
+        { key: 'csv.rowErrors.weightOutlier', params: { number: 1.2 } },
+      ]);
+    },
+  );
+
+  test('a hatchling’s first weight is kept beside its adult ones', async () => {
+    expect(
+      listGrams(await importColumn('Weight', ['8', '150', '600'])),
+    ).toEqual([8, 150, 600]);
+  });
+
+  test('pounds and ounces that each hold the whole weight are not added up', async () => {
+    const plan = await importColumn('lb;oz', ['2.5;40']);
+
+    expect(plan.skippedRows).toMatchObject([
+      { key: 'csv.rowErrors.poundsAndOunces' },
+    ]);
+  });
+
   test('an unquoted decimal comma is skipped, not read as 93', async () => {
     const plan = await importCsvText('Date,Weight\n2026-01-04,93,5');
 
@@ -104,6 +142,7 @@ describe('readings', () => {
     ['warm_c', ['33'], [33]],
     ['Warm side', ['89.6°F', '32 C'], [32, 32]],
     ['Warm side', ['33', '28,5'], [33, 28.5]],
+    ['Warm side', ['31', '325', '32'], [31, 32]],
     ['Warm side', ['50', '89.6°'], [10, 32]],
   ])(
     'under %s, %j is %j °C, with no question',
@@ -117,14 +156,17 @@ describe('readings', () => {
     },
   );
 
-  test.each([[['33', '34']], [['30', '85']]])(
-    'the unit of %j is asked',
-    async cells => {
-      expect(listQuestions(await importColumn('Warm side', cells))).toEqual([
-        'temperatureUnit',
-      ]);
-    },
-  );
+  test.each([
+    [['33', '34']],
+    [['30', '85']],
+    [['32', '32.5', '325', '33']],
+    [['32', '33', '83']],
+    [['50', '52', '5.1']],
+  ])('the unit of %j is asked', async cells => {
+    expect(listQuestions(await importColumn('Warm side', cells))).toEqual([
+      'temperatureUnit',
+    ]);
+  });
 
   test('85 in a file of °C is skipped with a hint at °F', async () => {
     const plan = await importColumn('Warm side (°C)', ['85']);

@@ -1,78 +1,6 @@
 import { TODAY } from '../../builders';
 import { importCsvText } from '../../support/csvFiles';
 
-describe('a sheet of feedings', () => {
-  const importFeeding = (headers, cells) =>
-    importCsvText(`Feeding date,${headers}\n2026-01-04,${cells}`);
-
-  test.each([
-    ['Adult mice', { preyType: 'mouse', preyStage: 'adult', notes: '' }],
-    ['Pinkie', { preyType: 'mouse', preyStage: 'pinky', notes: '' }],
-    ['rat fuzzy', { preyType: 'rat', preyStage: 'fuzzy', notes: '' }],
-    ['Quail', { preyType: 'other', preyStage: 'other', notes: 'Quail' }],
-    ['ASF hopper', { preyType: 'other', notes: 'ASF hopper' }],
-    ['2 hopper mice', { preyCount: 2 }],
-    ['rat x3', { preyCount: 3 }],
-    ['10 g mice', { preyCount: 1, notes: '10 g mice' }],
-    ['refused', { outcome: 'refused' }],
-  ])('the prey %s gives %j', async (cell, expectedFields) => {
-    const { records } = await importFeeding('Prey', cell);
-
-    expect(records.feedings).toMatchObject([expectedFields]);
-  });
-
-  test.each([
-    ['Ate', 'Y', 'accepted'],
-    ['Ate', 'Yes.', 'accepted'],
-    ['Ate', 'ＮＯ', 'refused'],
-    ['Outcome', 'Didn’t eat', 'refused'],
-    ['Outcome', 'regurge', 'regurgitated'],
-    ['Refused', 'yes', 'refused'],
-    ['Refused', '', 'accepted'],
-    ['Notes', 'Refused in blue', 'refused'],
-    ['Notes', 'Ate after refusing twice', 'accepted'],
-    ['Ate,Regurgitated', 'yes,x', 'regurgitated'],
-  ])('%s: %s is %s', async (headers, cells, outcome) => {
-    const { records } = await importFeeding(headers, cells);
-
-    expect(records.feedings).toMatchObject([{ outcome }]);
-  });
-
-  test('without an outcome column, the review discloses "accepted"', async () => {
-    const plan = await importFeeding('Prey', 'rat');
-
-    expect(plan.assumptionCounts).toEqual({ accepted: 1 });
-  });
-
-  test('a blank outcome is not guessed', async () => {
-    const plan = await importFeeding('Ate', '');
-
-    expect(plan.skipReasons).toEqual(['2: “Ate” is empty.']);
-  });
-
-  test('an unknown outcome lists the words to use', async () => {
-    const plan = await importFeeding('Ate', 'half');
-
-    expect(plan.skipReasons).toEqual([
-      '2: “half” in “Ate” isn’t recognized. Use one of: accepted, refused, regurgitated.',
-    ]);
-  });
-
-  test('a row of another kind in a mixed log is not a feeding', async () => {
-    const plan = await importFeeding('Event', 'Shed');
-
-    expect(plan.skipReasons).toEqual(['2: This row is “Shed”, not a feeding.']);
-  });
-
-  test('notes over the limit are skipped, not cut', async () => {
-    const plan = await importFeeding('Notes', 'a'.repeat(2001));
-
-    expect(plan.skipReasons).toEqual([
-      '2: The notes are longer than 2000 characters.',
-    ]);
-  });
-});
-
 describe('a sheet of sheds', () => {
   const importSheds = rows =>
     importCsvText(`In blue,Shed date,Quality\n${rows}`);
@@ -96,6 +24,25 @@ describe('a sheet of sheds', () => {
     const plan = await importSheds('2026-06-10,,stuck');
 
     expect(plan.skipReasons).toEqual(['2: “Shed date” is empty.']);
+  });
+
+  test('a diary has a shed only on the days that its Shed column marks', async () => {
+    const { records } = await importCsvText(
+      'Date,Shed,Cleaned\n2026-01-03,No,x\n2026-01-04,,x\n2026-01-05,Stuck,\n2026-03-01,x,',
+    );
+
+    expect(records.sheds).toMatchObject([
+      { endDate: '2026-01-05', quality: 'stuck' },
+      { endDate: '2026-03-01', quality: 'complete' },
+    ]);
+  });
+
+  test('a Shed column that numbers the sheds loses none', async () => {
+    const { records } = await importCsvText(
+      'Shed #,Date,Quality\n1,2026-01-03,good\n2,2026-03-01,good',
+    );
+
+    expect(records.sheds).toHaveLength(2);
   });
 
   test('a shed that ends before it starts is skipped', async () => {
@@ -126,6 +73,8 @@ describe('a sheet of snakes', () => {
     ['1.0', 'male'],
     ['0.1', 'female'],
     ['?', 'unknown'],
+    ['M?', 'unknown'],
+    ['Female (probed)', 'female'],
   ])('the sex %s is %s', async (cell, sex) => {
     const { records } = await importCsvText(`Name,Sex\nAtlas,${cell}`);
 
@@ -137,6 +86,21 @@ describe('a sheet of snakes', () => {
 
     expect(plan.records.weights).toMatchObject([{ date: TODAY, grams: 640 }]);
     expect(plan.assumptionCounts).toEqual({ weighedToday: 1 });
+  });
+
+  test('unreadable optional cells are disclosed and keep the snake', async () => {
+    const plan = await importCsvText(
+      'Name,Sex,Hatched,Weight\nAtlas,M?,long ago,heavy',
+    );
+
+    expect(plan.records.snakes).toMatchObject([
+      { name: 'Atlas', hatchDate: null },
+    ]);
+    expect(plan.assumptionCounts).toEqual({
+      unreadableSex: 1,
+      unreadableHatchDate: 1,
+      unreadableWeight: 1,
+    });
   });
 
   test('a name over the limit is skipped', async () => {
