@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../hooks/useFormatter';
 import {
-  createSnakeMatcher,
+  searchSnakes,
   groupSnakeIdsByRack,
 } from '../services/collectionService';
 import { SPACING } from '../theme/metrics';
@@ -27,7 +27,7 @@ export default function SnakeChecklist({ snakes, selectedIds, onChange }) {
     },
     ...racks,
   ];
-  const visibleSnakes = snakes.filter(createSnakeMatcher(query, formatSpecies));
+  const visibleSnakes = searchSnakes(snakes, query, { formatSpecies });
 
   const selection = new Set(selectedIds);
   const areSelected = snakeIds => snakeIds.every(id => selection.has(id));

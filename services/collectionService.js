@@ -1,20 +1,33 @@
 import { compareNames, normalizeText } from '../utils/text';
 
 /**
- * Returns a predicate that accepts a snake when each word of `query` occurs in
- * its name, species, morph or rack. A blank query accepts every snake.
+ * Returns the `items` whose snake has `query` in its name, species, morph or
+ * rack. The words are matched one by one only when no snake has them as a
+ * phrase, so that "rack 1" does not find BP-1 on rack 4.
  */
-export function createSnakeMatcher(query, formatSpecies) {
+export function searchSnakes(
+  items,
+  query,
+  { formatSpecies, getSnake = item => item },
+) {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) {
-    return () => true;
+    return items;
   }
-  return snake => {
-    const text = normalizeText(
-      [snake.name, formatSpecies(snake), snake.morph, snake.rack].join(' '),
+  const texts = items
+    .map(getSnake)
+    .map(snake =>
+      normalizeText(
+        [snake.name, formatSpecies(snake), snake.morph, snake.rack].join(' '),
+      ),
     );
-    return words.every(word => text.includes(word));
-  };
+  const filterByTerms = terms =>
+    items.filter((_, index) =>
+      terms.every(term => texts[index].includes(term)),
+    );
+
+  const phraseMatches = filterByTerms([words.join(' ')]);
+  return phraseMatches.length > 0 ? phraseMatches : filterByTerms(words);
 }
 
 /** Returns `{ name, snakeIds }` for each rack, in name order, ignoring case. */

@@ -11,7 +11,7 @@ import SearchInput, {
 import SectionTitle from '../../components/SectionTitle';
 import SnakeAvatar from '../../components/SnakeAvatar';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createSnakeMatcher } from '../../services/collectionService';
+import { searchSnakes } from '../../services/collectionService';
 import { selectHistories } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
@@ -25,7 +25,7 @@ export default function SnakeOptions({ fileSnake, onCreate, onMatch, onSkip }) {
     .map(history => history.snake)
     .filter(snake => !namesakes.includes(snake));
   const snakes = [...namesakes, ...otherSnakes];
-  const visibleSnakes = snakes.filter(createSnakeMatcher(query, formatSpecies));
+  const visibleSnakes = searchSnakes(snakes, query, { formatSpecies });
 
   const renderSnake = ({ item: snake, index }) => (
     <GroupedCell

@@ -8,7 +8,7 @@ import SearchInput, {
   SEARCH_MIN_SNAKE_COUNT,
 } from '../../components/SearchInput';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createSnakeMatcher } from '../../services/collectionService';
+import { searchSnakes } from '../../services/collectionService';
 import { SPACING } from '../../theme/metrics';
 import FileSnakeRow from './FileSnakeRow';
 import SnakeChoiceSheet from './SnakeChoiceSheet';
@@ -32,10 +32,10 @@ export default function SnakesStep({ step: { draft }, onChange, onNext }) {
   const [query, setQuery] = useState('');
   const [targets, setTargets] = useState(null);
   const fileSnakes = draft.fileSnakes.filter(({ needsReview }) => needsReview);
-  const matchesQuery = createSnakeMatcher(query, formatSpecies);
-  const visibleSnakes = fileSnakes.filter(({ snakeFields }) =>
-    matchesQuery(snakeFields),
-  );
+  const visibleSnakes = searchSnakes(fileSnakes, query, {
+    formatSpecies,
+    getSnake: fileSnake => fileSnake.snakeFields,
+  });
   const bulkTargets = listBulkTargets(visibleSnakes);
   const undecidedCount = fileSnakes.filter(isUndecided).length;
   const textKey = fileSnakes[0].name

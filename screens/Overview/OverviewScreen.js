@@ -11,7 +11,7 @@ import SectionTitle from '../../components/SectionTitle';
 import StorageBanner from '../../components/StorageBanner';
 import { useColors } from '../../hooks/useColors';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createSnakeMatcher } from '../../services/collectionService';
+import { searchSnakes } from '../../services/collectionService';
 import { selectActiveSummaries, selectLoadStatus } from '../../store/selectors';
 import { ADD_BUTTON_SIZE, FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 import ArchiveLink from './ArchiveLink';
@@ -44,12 +44,10 @@ export default function OverviewScreen({ navigation }) {
   const canFilter = summaries.length >= FILTER_MIN_SNAKE_COUNT;
   const filter = canFilter ? chosenFilter : NO_FILTER;
   const isFiltered = Boolean(filter.query || filter.status);
-  const matchesQuery = createSnakeMatcher(filter.query ?? '', formatSpecies);
-  const visibleSummaries = summaries.filter(
-    ({ history, status }) =>
-      (filter.status === null || filter.status === status) &&
-      matchesQuery(history.snake),
-  );
+  const visibleSummaries = searchSnakes(summaries, filter.query ?? '', {
+    formatSpecies,
+    getSnake: summary => summary.history.snake,
+  }).filter(({ status }) => filter.status === null || filter.status === status);
 
   function changeFilter(changes) {
     setFilter({ ...filter, ...changes });

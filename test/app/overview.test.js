@@ -71,6 +71,20 @@ test.each([
   expect(listCardNames()).toEqual([expectedName]);
 });
 
+test('searching for a rack does not find a snake that has its number', async () => {
+  await renderApp({
+    histories: [
+      ...COLLECTION,
+      buildNamedHistory('BP-1', { rack: 'Rack 4' }),
+      buildNamedHistory('BP-2', { rack: 'Rack 1' }),
+    ],
+  });
+
+  await searchFor('rack 1');
+
+  expect(listCardNames()).toEqual(['BP-2']);
+});
+
 test('a search without matches offers all snakes again', async () => {
   await renderApp({ histories: COLLECTION });
   await searchFor('cobra');
