@@ -23,7 +23,7 @@ export default function ScreenHeader({
   return (
     <View
       style={[
-        isRounded && styles.rounded,
+        isRounded ? styles.rounded : styles.flat,
         { paddingTop: insets.top, backgroundColor: colors.brand },
       ]}
     >
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
   },
+  // The overlap hides the seam with green content at fractional pixel ratios.
+  flat: { marginBottom: -1 },
   bar: {
     minHeight: TOUCH_TARGET + SPACING.sm,
     flexDirection: 'row',
