@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +8,7 @@ import FormatterProvider from './components/FormatterProvider';
 import { DeviceServicesContext } from './context/DeviceServicesContext';
 import { i18n } from './locales/i18n';
 import AppRoot from './navigation/AppRoot';
-import RecoveryScreen from './screens/RecoveryScreen';
+import RecoveryBoundary from './navigation/RecoveryBoundary';
 import { createAppStore } from './store/createAppStore';
 
 export default function App({ repository, deviceServices }) {
@@ -26,9 +25,9 @@ export default function App({ repository, deviceServices }) {
           <I18nextProvider i18n={i18n}>
             <Provider store={store}>
               <FormatterProvider>
-                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <RecoveryBoundary>
                   <AppRoot />
-                </ErrorBoundary>
+                </RecoveryBoundary>
               </FormatterProvider>
             </Provider>
           </I18nextProvider>

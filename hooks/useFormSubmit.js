@@ -1,35 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCloseScreen } from './useCloseScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 
 /**
- * Guards a screen whose `form` has unsaved input. `submit(write, navigate)`
- * validates, awaits `write(fields)` and then leaves by `navigate`, which goes
- * back by default. `write` returns false to stay on the form.
+ * Guards a screen whose `form` has unsaved input. `submit(write, stackAction)`
+ * validates, awaits `write(fields)` and then leaves by `stackAction`, a pop by
+ * default. `write` returns false to stay on the form.
  */
 export function useFormSubmit(form) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { save, isSaving } = useSave();
   const allowLeave = useLeaveGuard({ isDirty: form.isDirty });
 
-  function leave(navigate = navigation.goBack) {
+  function leaveScreen(stackAction) {
     allowLeave();
-    // The keeper may have gone back while the write was pending.
-    if (navigation.isFocused()) {
-      navigate();
-    }
+    closeScreen(stackAction);
   }
 
-  async function submit(write, navigate) {
+  async function submit(write, stackAction) {
     const fields = form.validate();
     if (fields) {
       await save(async () => {
         if ((await write(fields)) !== false) {
-          leave(navigate);
+          leaveScreen(stackAction);
         }
       });
     }
   }
 
-  return { submit, leave, isSaving };
+  return { submit, leaveScreen, isSaving };
 }

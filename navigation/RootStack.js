@@ -50,7 +50,14 @@ function renderLayout({ state, children }) {
 }
 
 function ReminderScheduler({ navigationRef }) {
-  useFeedingReminders({ onPress: () => navigationRef.navigate('FeedingDay') });
+  function openFeedingDay() {
+    // A feeding saved during a restore would be replaced.
+    if (navigationRef.getCurrentRoute().name !== 'Restore') {
+      navigationRef.navigate('FeedingDay');
+    }
+  }
+
+  useFeedingReminders({ onPress: openFeedingDay });
   return null;
 }
 

@@ -62,8 +62,8 @@ const isIntact = (type, value) =>
   Array.isArray(value) && areValidRecords(type, value);
 
 /**
- * Returns the records after checking those that the first screen shows: the
- * snakes, the habitats and each log's last chunk. Returns null on any damage.
+ * Returns the records after checking only the snakes, the habitats and each
+ * log's last chunk. Returns null on any damage.
  */
 function getEarlyRecords(chunksByType) {
   const records = {};

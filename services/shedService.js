@@ -1,6 +1,8 @@
 import { countDaysBetween } from '../utils/dates';
 
-const isFinished = shed => shed.endDate !== null;
+export const isOpenShed = shed => shed.endDate === null;
+
+const isFinished = shed => !isOpenShed(shed);
 
 function computeRoundedMedian(values) {
   if (values.length === 0) {
@@ -13,8 +15,7 @@ function computeRoundedMedian(values) {
   );
 }
 
-export const findOpenShed = sheds =>
-  sheds.find(shed => !isFinished(shed)) ?? null;
+export const findOpenShed = sheds => sheds.find(isOpenShed) ?? null;
 
 /** Returns the last finished shed if it left skin that is not yet off. */
 export function findProblemShed(sheds) {

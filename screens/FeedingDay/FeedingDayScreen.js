@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
@@ -25,6 +26,7 @@ import { useFeedingDay } from './useFeedingDay';
 export default function FeedingDayScreen() {
   const { t, today } = useFormatter();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useDispatch();
   const { save, isSaving } = useSave();
   const feedingDay = useFeedingDay();
@@ -54,7 +56,7 @@ export default function FeedingDayScreen() {
       await dispatch(addLogs('feedings', entries, { isUndoable: true }));
       showUndoToast(t('feedingDay.saved', { count }));
       allowLeave();
-      navigation.goBack();
+      closeScreen();
     });
 
   const header = (

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
@@ -14,7 +15,7 @@ import LogFormScaffold from './LogFormScaffold';
 import { useLogForm } from './useLogForm';
 
 /** `route.params.date` carries a weighing day's date over to the next snake. */
-export default function LogWeightScreen({ navigation, route }) {
+export default function LogWeightScreen({ route }) {
   const { t, formatGrams, formatDate } = useFormatter();
   const { snakeId, date } = route.params;
   const logForm = useLogForm('weights', {
@@ -28,13 +29,16 @@ export default function LogWeightScreen({ navigation, route }) {
   );
   const [lastWeight] = history.weights;
 
-  function openNextSnake() {
+  function saveAndOpenNextSnake() {
     // The next screen makes room for the keyboard only when it sees it open.
     Keyboard.dismiss();
-    navigation.replace('LogWeight', {
-      snakeId: nextSnake.id,
-      date: form.values.date,
-    });
+    submit(
+      writeLog,
+      StackActions.replace('LogWeight', {
+        snakeId: nextSnake.id,
+        date: form.values.date,
+      }),
+    );
   }
 
   return (
@@ -54,7 +58,7 @@ export default function LogWeightScreen({ navigation, route }) {
             isCompact
             variant="secondary"
             label={t('logs.weights.saveAndNext')}
-            onPress={() => submit(writeLog, openNextSnake)}
+            onPress={saveAndOpenNextSnake}
           />
         )
       }

@@ -20,7 +20,7 @@ export function useLogForm(type, formOptions) {
     recordId ? history[type].find(({ id }) => id === recordId) : null,
   );
   const form = useForm({ ...formOptions, fields: record, history });
-  const { submit, leave, isSaving } = useFormSubmit(form);
+  const { submit, leaveScreen, isSaving } = useFormSubmit(form);
   const deleteWithUndo = useDeleteLog();
 
   const writeLog = fields =>
@@ -32,7 +32,7 @@ export function useLogForm(type, formOptions) {
 
   async function deleteRecord() {
     if (await deleteWithUndo(type, record)) {
-      leave();
+      leaveScreen();
     }
   }
 

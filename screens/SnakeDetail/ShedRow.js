@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Chip from '../../components/Chip';
 import LogRow from '../../components/LogRow';
 import { useFormatter } from '../../hooks/useFormatter';
-import { getShedDurationDays } from '../../services/shedService';
+import { getShedDurationDays, isOpenShed } from '../../services/shedService';
 import { joinDetails } from '../../utils/joinDetails';
 
 const QUALITY_TONES = {
@@ -16,7 +16,7 @@ function ShedRow({ record }) {
   const { t, today, formatDate, formatDateRange } = useFormatter();
   const { startDate, endDate, resolvedDate, notes } = record;
   const quality = record.quality ?? 'open';
-  const isOpen = endDate === null;
+  const isOpen = isOpenShed(record);
   const count = getShedDurationDays(record, today);
 
   return (

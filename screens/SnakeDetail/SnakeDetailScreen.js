@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LogList from '../../components/LogList';
 import { LOG_APPEARANCE } from '../../components/logTypes';
+import ProgressState from '../../components/ProgressState';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionTitle from '../../components/SectionTitle';
@@ -22,6 +23,7 @@ import ReadingRow from './ReadingRow';
 import ShedRow from './ShedRow';
 import ShedSummary from './ShedSummary';
 import SnakeMenu from './SnakeMenu';
+import { useDeleteSnake } from './useDeleteSnake';
 import WeightRow from './WeightRow';
 import WeightSummary from './WeightSummary';
 
@@ -44,10 +46,17 @@ export default function SnakeDetailScreen({ navigation, route }) {
   const listRef = useRef(null);
   const headerRef = useRef(null);
   const tabsRef = useRef(null);
+  const { confirmAndDelete, isDeleting } = useDeleteSnake();
 
-  // A deleted snake has no summary while its screen closes.
-  if (!summary) {
-    return <Screen />;
+  // No form may open for a snake that is about to vanish.
+  if (isDeleting || !summary) {
+    return (
+      <Screen header={<ScreenHeader onBack={() => navigation.goBack()} />}>
+        {isDeleting && (
+          <ProgressState icon="trash-outline" title={t('snake.deleting')} />
+        )}
+      </Screen>
+    );
   }
 
   const { history } = summary;
@@ -102,7 +111,9 @@ export default function SnakeDetailScreen({ navigation, route }) {
           title={isProfileHidden && snake.name}
           isRounded={false}
           onBack={() => navigation.goBack()}
-          trailing={<SnakeMenu snake={snake} />}
+          trailing={
+            <SnakeMenu snake={snake} onDelete={() => confirmAndDelete(snake)} />
+          }
         />
       }
       footer={

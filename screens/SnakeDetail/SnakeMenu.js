@@ -1,38 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import BottomSheet from '../../components/BottomSheet';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/ScrollContent';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useCsvExport } from '../../hooks/useCsvExport';
-import { useSave } from '../../hooks/useSave';
 import { findGuide } from '../../services/guideService';
-import { deleteSnake } from '../../store/snakeThunks';
 
 /** The header's menu button and its sheet. */
-export default function SnakeMenu({ snake }) {
+export default function SnakeMenu({ snake, onDelete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const { save } = useSave();
   const { exportCsv } = useCsvExport();
   const [isOpen, setIsOpen] = useState(false);
   const { id: snakeId, speciesId, name } = snake;
-
-  async function confirmAndDelete() {
-    const isConfirmed = await confirm('snake.delete', {
-      params: { name },
-      isDestructive: true,
-    });
-    if (isConfirmed && (await save(() => dispatch(deleteSnake(snakeId))))) {
-      navigation.goBack();
-    }
-  }
 
   function renderItem(key, icon, action) {
     function selectItem() {
@@ -79,7 +62,7 @@ export default function SnakeMenu({ snake }) {
             <RowGroup>
               {!snake.archive &&
                 renderLink('archive', 'archive-outline', 'ArchiveSnake')}
-              {renderItem('delete', 'trash-outline', confirmAndDelete)}
+              {renderItem('delete', 'trash-outline', onDelete)}
             </RowGroup>
           </ScrollContent>
         </BottomSheet>

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../actions';
-import { buildHistory } from '../builders';
+import { createRepository } from '../../repositories/repository';
+import {
+  buildFeeding,
+  buildHabitat,
+  buildHistory,
+  buildSnake,
+} from '../builders';
 import { createFakeDeviceServices } from '../fakeDeviceServices';
-import { renderApp } from '../renderApp';
+import { createFakeStorage } from '../fakeStorage';
+import { advanceTime, renderApp } from '../renderApp';
 
 // React logs every error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
@@ -53,4 +60,18 @@ test('Try again returns to the Overview once the error is gone', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: /^Ember, / })).toBeOnTheScreen();
+});
+
+test('a malformed older record that breaks the first render ends in the damage banner', async () => {
+  const storage = createFakeStorage({
+    snakes: JSON.stringify([buildSnake()]),
+    feedings: JSON.stringify([buildFeeding({ date: null })]),
+    'feedings:1': '[]',
+    habitats: JSON.stringify([buildHabitat()]),
+  });
+
+  await renderApp({ repository: createRepository(storage) });
+  await advanceTime(100);
+
+  expect(screen.getByText('Some records can’t be read')).toBeVisible();
 });
