@@ -17,11 +17,15 @@ function Thumb({ layout }) {
   const colors = useColors();
   const { x, y, width, height } = layout;
   const animatedStyle = useAnimatedStyle(() => {
-    const animate = target => withTiming(target, { duration: MOTION_MS.short });
+    const animateValue = target =>
+      withTiming(target, { duration: MOTION_MS.short });
     return {
-      width: animate(width - 2 * THUMB_INSET),
+      width: animateValue(width - 2 * THUMB_INSET),
       height: height - 2 * THUMB_INSET,
-      transform: [{ translateX: animate(x) }, { translateY: animate(y) }],
+      transform: [
+        { translateX: animateValue(x) },
+        { translateY: animateValue(y) },
+      ],
     };
   });
 

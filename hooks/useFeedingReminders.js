@@ -65,9 +65,9 @@ export function useFeedingReminders({ onPress }) {
   useEffect(() => {
     const enqueueTask = createTaskQueue();
     let inputs = selectScheduleInputs(store.getState());
-    let timer = setTimeout(reschedule, DEBOUNCE_MS);
+    let timer = setTimeout(updateSchedule, DEBOUNCE_MS);
 
-    function reschedule() {
+    function updateSchedule() {
       clearTimeout(timer);
       timer = null;
       enqueueTask(() => writeSchedule(inputs, notifications, t)).catch(() =>
@@ -75,26 +75,26 @@ export function useFeedingReminders({ onPress }) {
       );
     }
 
-    function rescheduleSoon() {
+    function updateScheduleSoon() {
       clearTimeout(timer);
-      timer = setTimeout(reschedule, DEBOUNCE_MS);
+      timer = setTimeout(updateSchedule, DEBOUNCE_MS);
     }
 
     const unsubscribe = store.subscribe(() => {
       const nextInputs = selectScheduleInputs(store.getState());
       if (!shallowEqual(inputs, nextInputs)) {
         inputs = nextInputs;
-        rescheduleSoon();
+        updateScheduleSoon();
       }
     });
 
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         // The time zone or the permission may have changed.
-        rescheduleSoon();
+        updateScheduleSoon();
       } else if (timer !== null) {
         // Timers are suspended in the background.
-        reschedule();
+        updateSchedule();
       }
     });
 

@@ -18,7 +18,7 @@ function createQuantityFormatter({ tempUnit, intlFormats }) {
   const formatNumber = number => intlFormats.number.format(number);
   const formatNumberRange = (min, max) =>
     joinRange(formatNumber(min), formatNumber(max));
-  const convert = celsius => toDisplayTemperature(celsius, tempUnit);
+  const convertTemperature = celsius => toDisplayTemperature(celsius, tempUnit);
   const appendUnit = text => `${text} ${temperatureUnitLabel}`;
   const formatGrams = grams => `${formatNumber(grams)} g`;
 
@@ -35,12 +35,15 @@ function createQuantityFormatter({ tempUnit, intlFormats }) {
     temperatureUnitLabel,
     formatNumber,
     formatNumberRange,
-    formatTemperature: celsius => appendUnit(formatNumber(convert(celsius))),
-    formatDegrees: celsius => `${formatNumber(convert(celsius))}°`,
+    formatTemperature: celsius =>
+      appendUnit(formatNumber(convertTemperature(celsius))),
+    formatDegrees: celsius => `${formatNumber(convertTemperature(celsius))}°`,
     formatTemperatureDifference: celsius =>
       appendUnit(formatNumber(toDisplayDifference(celsius, tempUnit))),
     formatTemperatureRange: (minC, maxC) =>
-      appendUnit(formatNumberRange(convert(minC), convert(maxC))),
+      appendUnit(
+        formatNumberRange(convertTemperature(minC), convertTemperature(maxC)),
+      ),
     formatPercent: percent => `${formatNumber(percent)}%`,
     formatPercentRange: (min, max) => `${formatNumberRange(min, max)}%`,
     formatGrams,

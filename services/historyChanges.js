@@ -5,8 +5,7 @@ import {
 } from './historyService';
 import { LOG_TYPES } from './recordTypes';
 import { RuleError } from './RuleError';
-
-const isOpenShed = shed => shed.endDate === null;
+import { isOpenShed } from './shedService';
 
 /** Throws RuleError when the snake is not in `historiesById`. */
 export function requireHistory(historiesById, snakeId) {

@@ -24,22 +24,22 @@ const MONTH_AND_DAY = [
 const DATE = `(?:\\d\\d\\d\\d-(?:${MONTH_AND_DAY})|${LEAP_YEAR}-02-29)`;
 const TIME = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 
-const matches = pattern => value =>
+const createPatternCheck = pattern => value =>
   typeof value === 'string' && pattern.test(value);
-const oneOf = values => value => values.includes(value);
-const nullable = isValid => value => value === null || isValid(value);
+const createEnumCheck = values => value => values.includes(value);
+const allowNull = isValid => value => value === null || isValid(value);
 
 const isText = value => typeof value === 'string';
 const isNonEmptyText = value => typeof value === 'string' && value !== '';
 const isNumber = Number.isFinite;
 const isPositiveNumber = value => Number.isFinite(value) && value > 0;
 const isPositiveInteger = value => Number.isInteger(value) && value > 0;
-const isDate = matches(new RegExp(`^${DATE}$`));
-const isTime = matches(new RegExp(`^${TIME}$`));
-const isInstant = matches(
+const isDate = createPatternCheck(new RegExp(`^${DATE}$`));
+const isTime = createPatternCheck(new RegExp(`^${TIME}$`));
+const isInstant = createPatternCheck(
   new RegExp(`^${DATE}T${TIME}:[0-5]\\d\\.\\d\\d\\dZ$`),
 );
-const isPhotoName = matches(/^[A-Za-z0-9_-]+\.jpg$/);
+const isPhotoName = createPatternCheck(/^[A-Za-z0-9_-]+\.jpg$/);
 
 export const isObject = value => typeof value === 'object' && value !== null;
 
@@ -65,7 +65,7 @@ function hasShape(checksByField) {
   return value => findMismatch(shape, value) === null;
 }
 
-const isShedQuality = oneOf(SHED_QUALITIES);
+const isShedQuality = createEnumCheck(SHED_QUALITIES);
 
 const LOG_CHECKS = {
   id: isNonEmptyText,
@@ -77,22 +77,22 @@ const RECORD_SHAPES = {
   snakes: defineShape({
     id: isNonEmptyText,
     name: isNonEmptyText,
-    speciesId: nullable(isNonEmptyText),
+    speciesId: allowNull(isNonEmptyText),
     speciesName: isText,
-    sex: oneOf(SEXES),
-    hatchDate: nullable(isDate),
-    photoUri: nullable(isPhotoName),
+    sex: createEnumCheck(SEXES),
+    hatchDate: allowNull(isDate),
+    photoUri: allowNull(isPhotoName),
     morph: isText,
     rack: isText,
-    feedingPause: nullable(
+    feedingPause: allowNull(
       hasShape({
-        reason: oneOf(PAUSE_REASONS),
+        reason: createEnumCheck(PAUSE_REASONS),
         startDate: isDate,
-        endDate: nullable(isDate),
+        endDate: allowNull(isDate),
       }),
     ),
-    archive: nullable(
-      hasShape({ reason: oneOf(ARCHIVE_REASONS), date: isDate }),
+    archive: allowNull(
+      hasShape({ reason: createEnumCheck(ARCHIVE_REASONS), date: isDate }),
     ),
     createdAt: isInstant,
     updatedAt: isInstant,
@@ -112,9 +112,9 @@ const RECORD_SHAPES = {
   readings: defineShape({
     ...LOG_CHECKS,
     takenAt: isInstant,
-    warmC: nullable(isNumber),
-    coolC: nullable(isNumber),
-    humidity: nullable(isNumber),
+    warmC: allowNull(isNumber),
+    coolC: allowNull(isNumber),
+    humidity: allowNull(isNumber),
   }),
   weights: defineShape({
     ...LOG_CHECKS,
@@ -124,26 +124,26 @@ const RECORD_SHAPES = {
   feedings: defineShape({
     ...LOG_CHECKS,
     date: isDate,
-    preyType: oneOf(PREY_TYPES),
-    preyStage: oneOf(PREY_STAGES),
-    preyGrams: nullable(isNumber),
+    preyType: createEnumCheck(PREY_TYPES),
+    preyStage: createEnumCheck(PREY_STAGES),
+    preyGrams: allowNull(isNumber),
     preyCount: isPositiveInteger,
-    outcome: oneOf(FEEDING_OUTCOMES),
+    outcome: createEnumCheck(FEEDING_OUTCOMES),
     notes: isText,
   }),
   sheds: defineShape({
     ...LOG_CHECKS,
     startDate: isDate,
-    endDate: nullable(isDate),
+    endDate: allowNull(isDate),
     quality: (quality, shed) =>
       quality === null ? shed.endDate === null : isShedQuality(quality),
-    resolvedDate: nullable(isDate),
+    resolvedDate: allowNull(isDate),
     notes: isText,
   }),
   healthNotes: defineShape({
     ...LOG_CHECKS,
     date: isDate,
-    kind: oneOf(HEALTH_NOTE_KINDS),
+    kind: createEnumCheck(HEALTH_NOTE_KINDS),
     notes: isText,
   }),
 };
@@ -178,7 +178,7 @@ export function areValidRecords(type, records) {
 
 export const isValidSettings = hasShape({
   schemaVersion: version => version === SCHEMA_VERSION,
-  tempUnit: oneOf(TEMPERATURE_UNITS),
-  reminderTime: nullable(isTime),
-  lastBackupAt: nullable(isInstant),
+  tempUnit: createEnumCheck(TEMPERATURE_UNITS),
+  reminderTime: allowNull(isTime),
+  lastBackupAt: allowNull(isInstant),
 });

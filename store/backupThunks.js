@@ -8,14 +8,12 @@ import {
   writeBackup,
 } from '../services/backup/writeBackup';
 import { toLocalDate } from '../utils/dates';
+import { ignoreFailures } from '../utils/ignoreFailures';
 import { replaceCollection, updateSettings } from './collectionThunks';
 import { selectLoadStatus, selectSnapshot } from './selectors';
 
 // The share of a restore's progress that its photos take; the rest is the commit.
 const PHOTO_PROGRESS_SHARE = 0.8;
-
-// A file that cannot be deleted only takes up space, so it fails no operation.
-const ignoreFailures = deletions => Promise.allSettled(deletions);
 
 /**
  * Writes a backup and lets the keeper choose where to save it. Resolves to

@@ -4,6 +4,7 @@ import {
   groupRecordsBySnake,
 } from '../services/historyService';
 import { DEFAULT_SETTINGS, RECORD_TYPES } from '../services/recordTypes';
+import { ignoreFailures } from '../utils/ignoreFailures';
 import { collectionLoaded, settingsChanged } from './collectionSlice';
 import {
   selectHistoriesById,
@@ -11,8 +12,6 @@ import {
   selectSettings,
 } from './selectors';
 import { commitChanges, createWriteThunk } from './writeThunk';
-
-// File clean-up uses Promise.allSettled: its failure must not fail the write.
 
 function showCollection(dispatch, { status, records, settings }) {
   const historiesById = groupRecordsBySnake(records);
@@ -40,7 +39,7 @@ export const loadCollection = () =>
     if (selectLoadStatus(getState()) !== result.status) {
       showCollection(dispatch, result);
     }
-    await Promise.allSettled([deviceServices.exportStore.deleteFiles()]);
+    await ignoreFailures([deviceServices.exportStore.deleteFiles()]);
   });
 
 /** Throws StorageError, and discards nothing, if it finds further damage. */
@@ -62,7 +61,7 @@ export const deleteAllData = () =>
       records: flattenHistories([]),
       settings: DEFAULT_SETTINGS,
     });
-    await Promise.allSettled([
+    await ignoreFailures([
       photoStore.deletePhotosExcept([]),
       exportStore.deleteFiles(),
     ]);

@@ -8,6 +8,7 @@ import { readEntries } from '../services/csv/importEntries';
 import { planImport } from '../services/csv/importPlan';
 import { matchSnakes } from '../services/csv/snakeMatching';
 import { toLocalDate } from '../utils/dates';
+import { ignoreFailures } from '../utils/ignoreFailures';
 import {
   selectHistories,
   selectHistory,
@@ -43,7 +44,7 @@ export const openCsvFile =
     try {
       return await readCsvFile(file, onProgress);
     } finally {
-      await Promise.allSettled([deviceServices.exportStore.deleteFiles()]);
+      await ignoreFailures([deviceServices.exportStore.deleteFiles()]);
     }
   };
 

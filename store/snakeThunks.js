@@ -1,6 +1,7 @@
 import { StorageError } from '../repositories/errors';
 import { requireHistory } from '../services/historyChanges';
 import { createId } from '../utils/ids';
+import { ignoreFailures } from '../utils/ignoreFailures';
 import { snakeDeleted } from './collectionSlice';
 import { selectHistoriesById, selectHistory, selectToday } from './selectors';
 import { commitChanges, createWriteThunk } from './writeThunk';
@@ -35,7 +36,7 @@ async function commitSnake(context, snake, otherRecords, pickedPhotoUri) {
     });
   } catch (error) {
     if (pickedPhotoUri) {
-      await Promise.allSettled([photoStore.deletePhoto(photoUri)]);
+      await ignoreFailures([photoStore.deletePhoto(photoUri)]);
     }
     throw error;
   }
@@ -43,7 +44,7 @@ async function commitSnake(context, snake, otherRecords, pickedPhotoUri) {
 
 /** Exports go too, since they hold copies. Never rejects. */
 function deleteSnakeFiles({ photoStore, exportStore }, snake) {
-  return Promise.allSettled([
+  return ignoreFailures([
     snake.photoUri && photoStore.deletePhoto(snake.photoUri),
     exportStore.deleteFiles(),
   ]);

@@ -4,7 +4,7 @@ import moment from 'moment';
 // ISO datetime string. moment is slow on Hermes, so loops over records compare
 // these strings directly instead of calling addDays or countDaysBetween.
 
-const padTwoDigits = number => String(number).padStart(2, '0');
+export const padTwoDigits = number => String(number).padStart(2, '0');
 
 /** Returns the local calendar day of `instant` as YYYY-MM-DD. */
 export function toLocalDate(instant) {

@@ -1,7 +1,7 @@
 const os = require('node:os');
 const { createPhonePage, launchBrowser, loadPreview } = require('../browser');
 const { startPreviewServer } = require('../server');
-const { installStopwatch } = require('./stopwatch');
+const { installInteractionTimer } = require('./interactionTimer');
 const { OVERVIEW_PATTERN, timeInteractions } = require('./timeInteractions');
 
 const RUN_COUNT = 7;
@@ -12,7 +12,7 @@ async function timeScenario(browser, url, scenario) {
   const query = { scenario, build: 'production' };
   // The first load writes the scenario; the second starts from stored data.
   await loadPreview(page, url, query);
-  await installStopwatch(page, OVERVIEW_PATTERN);
+  await installInteractionTimer(page, OVERVIEW_PATTERN);
   await loadPreview(page, url, query);
   const durations = await timeInteractions(page);
   await page.close();

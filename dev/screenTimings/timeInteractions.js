@@ -5,7 +5,7 @@ const {
   selectRadio,
   selectTab,
 } = require('../steps');
-const { getStartupDuration, timeInteraction } = require('./stopwatch');
+const { getStartupDuration, timeInteraction } = require('./interactionTimer');
 
 // Lets lists and animations finish, so that they do not delay the next input.
 const SETTLE_TIME_MS = 1000;

@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
 import FormScreen from '../../components/form/FormScreen';
 import SnakeFields from '../../components/SnakeFields';
-import StepDots from '../../components/StepDots';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useForm } from '../../hooks/useForm';
 import { useHabitatForm } from '../../hooks/useHabitatForm';
@@ -20,6 +19,7 @@ import { findGuide } from '../../services/guideService';
 import { applyGuideToHabitat } from '../../services/speciesChangeService';
 import { addSnake } from '../../store/snakeThunks';
 import HabitatStep from './HabitatStep';
+import StepDots from './StepDots';
 import WeightStep from './WeightStep';
 
 const STEP_COUNT = 3;

@@ -8,16 +8,19 @@ import { selectHistory } from '../../store/selectors';
 import { joinDetails } from '../../utils/joinDetails';
 import { translateCount } from './importText';
 
-function describeNamesakes(t, namesakes) {
-  const key = namesakes.every(snake => snake.archive)
-    ? 'archivedNamesakes'
-    : 'namesakes';
-  return t(`csv.snakes.status.${key}`, { count: namesakes.length });
+function describeSameNameSnakes(t, sameNameSnakes) {
+  const key = sameNameSnakes.every(snake => snake.archive)
+    ? 'archivedSameNameSnakes'
+    : 'sameNameSnakes';
+  return t(`csv.snakes.status.${key}`, { count: sameNameSnakes.length });
 }
 
-function describeQuestion(t, { name, namesakes, hasSnakeRow, speciesText }) {
-  if (namesakes.length > 0) {
-    return joinDetails(speciesText, describeNamesakes(t, namesakes));
+function describeQuestion(
+  t,
+  { name, sameNameSnakes, hasSnakeRow, speciesText },
+) {
+  if (sameNameSnakes.length > 0) {
+    return joinDetails(speciesText, describeSameNameSnakes(t, sameNameSnakes));
   }
   if (hasSnakeRow && speciesText) {
     return t('csv.snakes.status.noGuide', { species: speciesText });
@@ -29,7 +32,7 @@ function describeQuestion(t, { name, namesakes, hasSnakeRow, speciesText }) {
 export default function FileSnakeRow({ fileSnake, onPress }) {
   const formatter = useFormatter();
   const { t, formatSpecies } = formatter;
-  const { name, entries, choice, namesakes } = fileSnake;
+  const { name, entries, choice, sameNameSnakes } = fileSnake;
   const matchedSnake = useSelector(state =>
     choice?.action === 'match'
       ? selectHistory(state, choice.snakeId).snake
@@ -57,8 +60,8 @@ export default function FileSnakeRow({ fileSnake, onPress }) {
       subtitle={joinDetails(
         status,
         choice?.action === 'create' &&
-          namesakes.length > 0 &&
-          describeNamesakes(t, namesakes),
+          sameNameSnakes.length > 0 &&
+          describeSameNameSnakes(t, sameNameSnakes),
         (entries.length > 1 || !status) && rowCount,
       )}
       trailing={

@@ -20,11 +20,11 @@ import { joinDetails } from '../../utils/joinDetails';
 export default function SnakeOptions({ fileSnake, onCreate, onMatch, onSkip }) {
   const { t, formatSpecies } = useFormatter();
   const [query, setQuery] = useState('');
-  const { namesakes } = fileSnake;
+  const { sameNameSnakes } = fileSnake;
   const otherSnakes = useSelector(selectHistories)
     .map(history => history.snake)
-    .filter(snake => !namesakes.includes(snake));
-  const snakes = [...namesakes, ...otherSnakes];
+    .filter(snake => !sameNameSnakes.includes(snake));
+  const snakes = [...sameNameSnakes, ...otherSnakes];
   const visibleSnakes = searchSnakes(snakes, query, { formatSpecies });
 
   const renderSnake = ({ item: snake, index }) => (

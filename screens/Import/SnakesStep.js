@@ -20,7 +20,7 @@ const isUndecided = fileSnake => fileSnake.choice === null;
 /** Returns the new snakes without a choice or, once all have one, all of them. */
 function listBulkTargets(fileSnakes) {
   const newSnakes = fileSnakes.filter(
-    ({ namesakes }) => namesakes.length === 0,
+    ({ sameNameSnakes }) => sameNameSnakes.length === 0,
   );
   return newSnakes.some(isUndecided)
     ? newSnakes.filter(isUndecided)

@@ -39,7 +39,7 @@ export function useImport() {
   }
 
   /** `prepareStep(startTask)` resolves to the next step, or null to stay. */
-  async function advance(prepareStep) {
+  async function advanceStep(prepareStep) {
     if (activeRun.current) {
       return;
     }
@@ -117,7 +117,7 @@ export function useImport() {
     task,
     canGoBack: steps.length > 1 || task !== null,
     goBack: () => finishRun(task ? steps : steps.slice(0, -1)),
-    goForward: () => advance(stepPreparers[step.name]),
+    goForward: () => advanceStep(stepPreparers[step.name]),
     updateStep: changes =>
       setSteps([...steps.slice(0, -1), { ...step, ...changes }]),
     restart: () => setSteps([INTRO_STEP]),

@@ -12,6 +12,7 @@ import StorageBanner from '../../components/StorageBanner';
 import { useColors } from '../../hooks/useColors';
 import { useFormatter } from '../../hooks/useFormatter';
 import { searchSnakes } from '../../services/collectionService';
+import { getSnakeId } from '../../services/feedingDayService';
 import { selectActiveSummaries, selectLoadStatus } from '../../store/selectors';
 import { ADD_BUTTON_SIZE, FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 import ArchiveLink from './ArchiveLink';
@@ -26,7 +27,6 @@ const FILTER_MIN_SNAKE_COUNT = 3;
 const NO_FILTER = { query: null, status: null };
 
 const renderCard = ({ item }) => <SnakeCard summary={item} />;
-const getSnakeId = summary => summary.history.snake.id;
 
 export default function OverviewScreen({ navigation }) {
   const { t, formatSpecies } = useFormatter();

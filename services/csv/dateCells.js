@@ -1,3 +1,5 @@
+import { padTwoDigits } from '../../utils/dates';
+
 // moment costs about 45 µs a call on Hermes and a file can hold 300,000 dates,
 // so the few spellings that spreadsheets produce are matched directly.
 
@@ -26,8 +28,6 @@ const MONTH_DAY_PATTERN =
 const SERIAL_PATTERN = /^[3-5]\d{4}$/;
 const ESTIMATE_PATTERN =
   /^(?:~|(?:c|ca|cb|cbb|circa|about|around|approx|est|early|mid|late|spring|summer|autumn|fall|winter)(?![a-z]))[-. ]*|\s*(?:\?|-?ish)$/gi;
-
-const padTwoDigits = number => String(number).padStart(2, '0');
 
 function findMonthNumber(text) {
   const prefix = text.toLowerCase();

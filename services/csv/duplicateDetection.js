@@ -3,17 +3,17 @@ import { LOG_TYPES } from '../recordTypes';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
-const round = value => (value === null ? '' : roundToDecimals(value, 1));
+const roundValue = value => (value === null ? '' : roundToDecimals(value, 1));
 
 // Two logs of one snake with equal keys describe the same event.
 const CONTENT_KEYS = {
   readings: ({ takenAt, warmC, coolC, humidity }) => [
     takenAt.slice(0, MINUTE_PRECISION_LENGTH),
-    round(warmC),
-    round(coolC),
-    round(humidity),
+    roundValue(warmC),
+    roundValue(coolC),
+    roundValue(humidity),
   ],
-  weights: ({ date, grams }) => [date, round(grams)],
+  weights: ({ date, grams }) => [date, roundValue(grams)],
   feedings: log => [
     log.date,
     log.preyType,

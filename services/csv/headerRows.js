@@ -9,7 +9,7 @@ export const isFilled = cell => cell.trim() !== '';
 export const countKnownHeaders = cells => cells.filter(isKnownHeader).length;
 
 const countFilledCells = cells => cells.filter(isFilled).length;
-const holdsValues = cells =>
+const containsValues = cells =>
   cells.some(cell => LEADING_DIGIT_PATTERN.test(cell));
 
 export function findMaximum(items, getScore) {
@@ -38,7 +38,7 @@ export function isLabelRow({ cells }) {
 
 /** Tells whether most cells of `row` are known column names. */
 export function isHeaderRow(row) {
-  if (holdsValues(row.cells)) {
+  if (containsValues(row.cells)) {
     return false;
   }
   const headerCount = countKnownHeaders(row.cells);
@@ -61,12 +61,13 @@ export function findHeaderIndex(rows) {
     const earlierIndex = rows
       .slice(0, bestIndex)
       .findIndex(
-        (row, index) => isHeaderRow(row) && holdsValues(rows[index + 1].cells),
+        (row, index) =>
+          isHeaderRow(row) && containsValues(rows[index + 1].cells),
       );
     return earlierIndex === -1 ? bestIndex : earlierIndex;
   }
   const row = rows.find(({ cells }) => countFilledCells(cells) >= 2) ?? bestRow;
-  return holdsValues(row.cells) ? -1 : rows.indexOf(row);
+  return containsValues(row.cells) ? -1 : rows.indexOf(row);
 }
 
 /** Moves a row of units under the headers, such as "(oz)", into the headers. */

@@ -5,7 +5,7 @@ import { findRuleError } from './importEntries';
 import { createLogPlanner } from './logPlanning';
 import { findWeightOutliers } from './weightOutliers';
 
-const increment = (counts, name) => {
+const incrementCount = (counts, name) => {
   counts[name] = (counts[name] ?? 0) + 1;
 };
 
@@ -51,7 +51,7 @@ function resolveSnake(state, fileSnake) {
 }
 
 function countAssumptions({ plan }, { assumptions }) {
-  assumptions.forEach(name => increment(plan.assumptionCounts, name));
+  assumptions.forEach(name => incrementCount(plan.assumptionCounts, name));
 }
 
 function planSnakeRow(state, entry, target) {
@@ -60,7 +60,7 @@ function planSnakeRow(state, entry, target) {
     countAssumptions(state, entry);
   } else if (!state.countedSnakeIds.has(target.snakeId)) {
     state.countedSnakeIds.add(target.snakeId);
-    increment(state.plan.duplicateCounts, 'snakes');
+    incrementCount(state.plan.duplicateCounts, 'snakes');
   }
   // A weight without a date would be added to a stored snake at every import.
   if (firstWeight && (target.isNew || !assumptions.includes('weighedToday'))) {
@@ -82,7 +82,7 @@ function planHabitatRow(state, entry, { snakeId, isNew }) {
   if (lacksHabitat) {
     addHabitat(state, entry.record, snakeId);
   } else if (!isNew) {
-    increment(plan.duplicateCounts, 'habitats');
+    incrementCount(plan.duplicateCounts, 'habitats');
   }
 }
 
@@ -90,7 +90,7 @@ function planLogRow(state, entry, { snakeId }) {
   const { plan, planLog, weightOutliers } = state;
   const { status, log } = planLog(entry, snakeId);
   if (status === 'duplicate') {
-    increment(plan.duplicateCounts, entry.type);
+    incrementCount(plan.duplicateCounts, entry.type);
   } else if (status !== 'new') {
     skipEntry(state, entry, { key: `csv.rowErrors.${status}` });
   } else if (weightOutliers.has(entry)) {

@@ -1,13 +1,13 @@
 import {
-  holdsAnimalIds,
-  holdsEvents,
-  holdsExtraOunces,
-  holdsOutcomes,
-  holdsPrey,
-  holdsPreyCounts,
-  holdsPreyWeights,
-  holdsShedMarks,
-  holdsWeighDates,
+  containsAnimalIds,
+  containsEvents,
+  containsExtraOunces,
+  containsOutcomes,
+  containsPrey,
+  containsPreyCounts,
+  containsPreyWeights,
+  containsShedMarks,
+  containsWeighDates,
 } from './columnRecognizers';
 import { EXPORT_FIELDS } from './exportFormat';
 
@@ -41,10 +41,10 @@ export const NAME_KEYS = NAME_ALIASES.split(/\s+/);
 
 const SNAKE = defineField('name', 'text', NAME_ALIASES);
 const ANIMAL_ID = defineField('animalId', 'text', 'animalid snakeid petid', {
-  recognize: holdsAnimalIds,
+  recognize: containsAnimalIds,
 });
 const OUNCES = defineField('ounces', 'number', '', {
-  recognize: holdsExtraOunces,
+  recognize: containsExtraOunces,
 });
 const SPECIES = defineField(
   'species',
@@ -55,7 +55,7 @@ const EVENT = defineField(
   'event',
   'text',
   'recordtype eventtype event activitytype activity logtype action',
-  { recognize: holdsEvents },
+  { recognize: containsEvents },
 );
 const UNIT = defineField('unit', 'text', 'unit units weightunit tempunit');
 const NOTES = defineField(
@@ -82,7 +82,7 @@ const SHEET_FIELDS = {
     OUNCES,
     defineField('grams', 'weight', WEIGHT_ALIASES),
     defineField('weighDate', 'date', WEIGH_DATE_ALIASES, {
-      recognize: holdsWeighDates,
+      recognize: containsWeighDates,
     }),
     UNIT,
   ],
@@ -112,13 +112,13 @@ const SHEET_FIELDS = {
       'prey',
       'text',
       `preytype foodtype feedertype prey food feeder preyitem fooditem meal item`,
-      { recognize: holdsPrey },
+      { recognize: containsPrey },
     ),
     defineField(
       'preyGrams',
       'weight',
       'preyweight foodweight feederweight mealweight preygrams preymass',
-      { recognize: holdsPreyWeights },
+      { recognize: containsPreyWeights },
     ),
     defineField(
       'preySize',
@@ -129,7 +129,7 @@ const SHEET_FIELDS = {
       'preyCount',
       'number',
       'preycount quantity qty count howmany numberofprey numberfed items',
-      { recognize: holdsPreyCounts },
+      { recognize: containsPreyCounts },
     ),
     defineField(
       'outcome',
@@ -138,7 +138,7 @@ const SHEET_FIELDS = {
       acceptedorrefused aterefused ateorrefused result feedingresult feedresult
       response feedingresponse feedresponse took taken dideat diditeat didheeat
       didsheeat eat success fed feedingstatus feedstatus status`,
-      { recognize: holdsOutcomes },
+      { recognize: containsOutcomes },
     ),
     defineField('refused', 'text', 'refused refusal rejected wasrefused'),
     defineField(
@@ -190,7 +190,7 @@ const SHEET_FIELDS = {
       REQUIRED,
     ),
     defineField('didShed', 'text', 'didshed shedding', {
-      recognize: holdsShedMarks,
+      recognize: containsShedMarks,
     }),
     defineField(
       'quality',

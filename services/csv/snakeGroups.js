@@ -72,16 +72,18 @@ function mergeNamedRows(groups) {
   const isNameOnly = group => group.key.startsWith('name:');
   const groupsByName = groupByName(groups.filter(group => !isNameOnly(group)));
   return groups.filter(group => {
-    const namesakes = groupsByName.get(getNameKey(group.name));
-    const isMerged = isNameOnly(group) && namesakes?.length === 1;
+    const sameNameGroups = groupsByName.get(getNameKey(group.name));
+    const isMerged = isNameOnly(group) && sameNameGroups?.length === 1;
     if (isMerged) {
-      namesakes[0].entries = namesakes[0].entries.concat(group.entries);
+      sameNameGroups[0].entries = sameNameGroups[0].entries.concat(
+        group.entries,
+      );
     }
     return !isMerged;
   });
 }
 
-/** Renames namesakes to "Pastel BP-01" and "Pastel BP-02". */
+/** Renames same-name snakes to "Pastel BP-01" and "Pastel BP-02". */
 function appendAnimalIds(groups) {
   const groupsByName = groupByName(groups);
   return groups.map(group =>

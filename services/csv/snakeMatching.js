@@ -35,19 +35,19 @@ const getHatchPeriod = snake => snake.hatchDate?.replace(/(-01)+$/, '') ?? '';
 
 /** Tells whether nothing that is known of both snakes differs. */
 function canBeSameSnake(first, second) {
-  const agreeOn = getValue =>
+  const haveSameValue = getValue =>
     !getValue(first) ||
     !getValue(second) ||
     getValue(first) === getValue(second);
   const periods = [first, second].map(getHatchPeriod);
   return (
-    agreeOn(getSpecies) &&
-    agreeOn(getSex) &&
+    haveSameValue(getSpecies) &&
+    haveSameValue(getSex) &&
     (periods[0].startsWith(periods[1]) || periods[1].startsWith(periods[0]))
   );
 }
 
-function suggestChoice(fileSnake, namesakes, claimedIds) {
+function suggestChoice(fileSnake, sameNameSnakes, claimedIds) {
   const { id, hasSnakeRow, snakeFields, habitatFields } = fileSnake;
   const creation = habitatFields && {
     action: 'create',
@@ -55,8 +55,8 @@ function suggestChoice(fileSnake, namesakes, claimedIds) {
     habitatFields,
   };
   const isListed = hasSnakeRow && id === null;
-  const unclaimed = namesakes.filter(snake => !claimedIds.has(snake.id));
-  if ((isListed ? unclaimed : namesakes).length === 0) {
+  const unclaimed = sameNameSnakes.filter(snake => !claimedIds.has(snake.id));
+  if ((isListed ? unclaimed : sameNameSnakes).length === 0) {
     return { choice: creation, needsReview: !creation || !hasSnakeRow };
   }
 
@@ -70,7 +70,7 @@ function suggestChoice(fileSnake, namesakes, claimedIds) {
     (isListed && activeCandidates.length > 1)
   ) {
     claimedIds.add(activeCandidates[0].id);
-    // An exported snake with another id may be another keeper's namesake.
+    // An exported snake with another id may be a different one of the same name.
     return {
       choice: matchSnake(activeCandidates[0]),
       needsReview: id !== null,
@@ -83,7 +83,7 @@ function suggestChoice(fileSnake, namesakes, claimedIds) {
 /**
  * Groups `entries` by snake and suggests a `choice` for each file snake, or
  * null. `needsReview` marks those that the keeper must confirm or decide, and
- * `namesakes` are the stored snakes that have the same name.
+ * `sameNameSnakes` are stored snakes.
  */
 export async function matchSnakes(entries, storedSnakes) {
   const fileSnakes = (await groupEntries(entries)).map(describeSnake);
@@ -95,10 +95,10 @@ export async function matchSnakes(entries, storedSnakes) {
   const claimedIds = new Set();
 
   return fileSnakes.map(fileSnake => {
-    const namesakes = storedByName.get(getNameKey(fileSnake.name)) ?? [];
+    const sameNameSnakes = storedByName.get(getNameKey(fileSnake.name)) ?? [];
     const suggestion = storedIds.has(fileSnake.id)
       ? { choice: matchSnake(fileSnake), needsReview: false }
-      : suggestChoice(fileSnake, namesakes, claimedIds);
-    return { ...fileSnake, namesakes, ...suggestion };
+      : suggestChoice(fileSnake, sameNameSnakes, claimedIds);
+    return { ...fileSnake, sameNameSnakes, ...suggestion };
   });
 }

@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../utils/dates';
 import { checkEntryRules, createError } from '../entryRules';
-import { findOpenShed } from '../shedService';
+import { findOpenShed, isOpenShed } from '../shedService';
 
 export function getShedFormValues(fields, { now }) {
   return {
@@ -17,7 +17,7 @@ function hasOtherOpenShed({ original, history }) {
 }
 
 export function validateShedForm(values, context) {
-  const isOpen = values.endDate === null;
+  const isOpen = isOpenShed(values);
   const isProblemShed = !isOpen && values.quality !== 'complete';
   const fields = {
     startDate: values.startDate,

@@ -231,7 +231,7 @@ test('the keeper picks among several snakes with one name', async () => {
   expect(getRecords().weights).toMatchObject([{ snakeId: 'B' }]);
 });
 
-test('an archived namesake is put to the keeper', async () => {
+test('an archived snake of the same name is put to the keeper', async () => {
   const archive = { reason: 'died', date: '2026-01-04' };
   await openImportFile(WEIGHT_SHEET, [
     buildHistory({ snake: { name: 'Atlas', archive } }),

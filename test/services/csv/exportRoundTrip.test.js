@@ -142,7 +142,7 @@ test('two exported snakes with one name stay two snakes', async () => {
   expect(plan.records.snakes.map(snake => snake.id)).toEqual(['a', 'b']);
 });
 
-test('a stored namesake of an exported snake is put to the keeper', async () => {
+test('a stored snake with the name of an exported one is put to the keeper', async () => {
   const text = await exportCsvText([buildHistory({ snake: { id: 'theirs' } })]);
 
   const plan = await importCsvText(text, { histories: [buildHistory()] });

@@ -38,7 +38,7 @@ describe('matching by name', () => {
     ]);
   });
 
-  test('a listed namesake of another species is put to the keeper', async () => {
+  test('a listed snake of the same name of another species is put to the keeper', async () => {
     const plan = await importCsvText('Name,Species\nEmber,Ball python', {
       histories: [buildHistory()],
     });
@@ -74,7 +74,7 @@ describe('matching by name', () => {
   });
 });
 
-describe('a stored namesake', () => {
+describe('a stored snake of the same name', () => {
   const archivedHistory = buildHistory({
     snake: { id: 'archived', archive: { reason: 'died', date: '2023-01-01' } },
   });

@@ -1,6 +1,6 @@
 // Times are taken inside the page, so they exclude Playwright's own delays.
 
-function defineStopwatch() {
+function defineInteractionTimer() {
   const hasText = pattern =>
     new RegExp(pattern).test(document.body.textContent);
 
@@ -27,16 +27,16 @@ function defineStopwatch() {
     });
   }
 
-  window.stopwatch = { hasText, waitForInput, waitForPaint };
+  window.interactionTimer = { hasText, waitForInput, waitForPaint };
 }
 
-/** Adds the stopwatch to `page`. Start-up ends when text matches `startupPattern`. */
-async function installStopwatch(page, startupPattern) {
-  await page.addInitScript(defineStopwatch);
+/** Adds the timer to `page`. Start-up ends when text matches `startupPattern`. */
+async function installInteractionTimer(page, startupPattern) {
+  await page.addInitScript(defineInteractionTimer);
   await page.addInitScript(pattern => {
     // The two scripts run in no defined order, so this waits for the document.
     document.addEventListener('DOMContentLoaded', () => {
-      window.startupEnd = window.stopwatch.waitForPaint(pattern, true);
+      window.startupEnd = window.interactionTimer.waitForPaint(pattern, true);
     });
   }, startupPattern);
 }
@@ -55,7 +55,7 @@ function getStartupDuration(page) {
  */
 async function timeInteraction(page, performInput, pattern) {
   await page.evaluate(textPattern => {
-    const { hasText, waitForInput, waitForPaint } = window.stopwatch;
+    const { hasText, waitForInput, waitForPaint } = window.interactionTimer;
     const isExpected = !hasText(textPattern);
     window.duration = waitForInput().then(async startTime => {
       return (await waitForPaint(textPattern, isExpected)) - startTime;
@@ -65,4 +65,8 @@ async function timeInteraction(page, performInput, pattern) {
   return page.evaluate(() => window.duration);
 }
 
-module.exports = { getStartupDuration, installStopwatch, timeInteraction };
+module.exports = {
+  getStartupDuration,
+  installInteractionTimer,
+  timeInteraction,
+};

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useColors } from '../hooks/useColors';
-import { SPACING } from '../theme/metrics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useColors } from '../../hooks/useColors';
+import { SPACING } from '../../theme/metrics';
 
 /** A wizard's progress, for the trailing side of ScreenHeader. */
 export default function StepDots({ stepIndex, stepCount }) {
