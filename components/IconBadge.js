@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { useColors } from '../hooks/useColors';
+import Disc from './Disc';
 import Icon from './Icon';
 
 /** An icon on a disc. */
@@ -9,21 +8,9 @@ export default function IconBadge({
   color = 'accent',
   background = 'surfaceRaised',
 }) {
-  const colors = useColors();
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: colors[background],
-  };
-
   return (
-    <View style={[styles.badge, disc]}>
+    <Disc size={size} background={background}>
       <Icon name={icon} size={size / 2} color={color} />
-    </View>
+    </Disc>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useDeviceServices } from '../context/DeviceServicesContext';
-import { useColors } from '../hooks/useColors';
+import Disc from './Disc';
 import SnakeGlyph from './SnakeGlyph';
 
 /**
@@ -9,21 +9,14 @@ import SnakeGlyph from './SnakeGlyph';
  * its species. A photo that fails to load also gives the glyph.
  */
 export default function SnakeAvatar({ snake, pickedPhotoUri, size = 44 }) {
-  const colors = useColors();
   const { photoStore } = useDeviceServices();
   const [failedUri, setFailedUri] = useState(null);
   const uri =
     pickedPhotoUri ??
     (snake.photoUri ? photoStore.getPhotoUri(snake.photoUri) : null);
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: colors.avatarBackground,
-  };
 
   return (
-    <View aria-hidden style={[styles.avatar, disc]}>
+    <Disc aria-hidden size={size} background="avatarBackground">
       {uri && uri !== failedUri ? (
         <Image
           testID="snake-photo"
@@ -34,15 +27,10 @@ export default function SnakeAvatar({ snake, pickedPhotoUri, size = 44 }) {
       ) : (
         <SnakeGlyph speciesId={snake.speciesId} size={size * 0.9} />
       )}
-    </View>
+    </Disc>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
   photo: { width: '100%', height: '100%' },
 });

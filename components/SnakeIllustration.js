@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
-import { useColors } from '../hooks/useColors';
 import { ILLUSTRATION_COLORS } from '../theme/glyphColors';
+import Disc from './Disc';
 import SnakeGlyph from './SnakeGlyph';
 
 const MAX_SIZE = 232;
@@ -11,21 +11,14 @@ const LEAVES =
   'M15 84 C7 68 10 52 18 40 C24 54 23 70 15 84 Z M21 84 C19 72 23 63 32 57 C33 68 29 78 21 84 Z M84 84 C78 72 82 60 90 52 C95 64 92 76 84 84 Z';
 
 export default function SnakeIllustration({ speciesId = 'corn-snake' }) {
-  const colors = useColors();
   const { height } = useWindowDimensions();
   const size = Math.min(
     MAX_SIZE,
     Math.round((height - SURROUNDING_HEIGHT) / 2),
   );
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: colors.avatarBackground,
-  };
 
   return (
-    <View aria-hidden style={[styles.disc, disc]}>
+    <Disc aria-hidden size={size} background="avatarBackground">
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Circle cx={77} cy={23} r={7.5} fill={ILLUSTRATION_COLORS.sun} />
         <Path d={LEAVES} fill={ILLUSTRATION_COLORS.leaf} />
@@ -40,11 +33,10 @@ export default function SnakeIllustration({ speciesId = 'corn-snake' }) {
       <View style={styles.glyph}>
         <SnakeGlyph speciesId={speciesId} size={size * 0.76} />
       </View>
-    </View>
+    </Disc>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { overflow: 'hidden' },
   glyph: { position: 'absolute', top: '21%', left: '13%' },
 });

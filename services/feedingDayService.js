@@ -12,6 +12,9 @@ const CAUTION_CODES = ['warmLow', 'regurgitation', 'shedInProgress'];
 
 export const getSnakeId = summary => summary.history.snake.id;
 
+export const countDueSnakes = summaries =>
+  summaries.filter(summary => summary.feedingSchedule.isDue).length;
+
 export const canBeFed = ({ feedingSchedule }) =>
   !feedingSchedule.isPaused && !feedingSchedule.isResting;
 

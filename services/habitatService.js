@@ -22,6 +22,10 @@ export const HABITAT_PARAMETERS = [
   },
 ];
 
+export const READING_FIELDS = HABITAT_PARAMETERS.map(
+  parameter => parameter.readingField,
+);
+
 const DANGEROUS_HEAT_C = { warm: 40, cool: 35 };
 const BRUMATION_MIN_C = 7;
 

@@ -1,27 +1,33 @@
 import { toDisplayTemperature } from '../utils/temperature';
 import { isTemperature } from './habitatService';
 
-/** Returns "ideal 30–33" for `parameter`, in the keeper's unit. */
-export function formatIdealRange(
-  parameter,
-  habitat,
-  { t, tempUnit, formatNumberRange },
-) {
-  const bounds = [habitat[parameter.minField], habitat[parameter.maxField]];
-  const displayBounds = isTemperature(parameter)
-    ? bounds.map(bound => toDisplayTemperature(bound, tempUnit))
-    : bounds;
-  return t('snake.habitat.ideal', {
-    range: formatNumberRange(...displayBounds),
-  });
+/** Returns how stored values of `parameter` are shown in the keeper's unit. */
+export function getParameterUnit(parameter, formatter) {
+  return isTemperature(parameter)
+    ? {
+        convert: celsius => toDisplayTemperature(celsius, formatter.tempUnit),
+        format: formatter.formatTemperature,
+        formatRange: formatter.formatTemperatureRange,
+      }
+    : {
+        convert: percent => percent,
+        format: formatter.formatPercent,
+        formatRange: formatter.formatPercentRange,
+      };
 }
 
-export const formatParameterValue = (
-  parameter,
-  value,
-  { formatTemperature, formatPercent },
-) =>
-  isTemperature(parameter) ? formatTemperature(value) : formatPercent(value);
+/** Returns "ideal 30–33" for `parameter`, in the keeper's unit. */
+export function formatIdealRange(parameter, habitat, formatter) {
+  const { convert } = getParameterUnit(parameter, formatter);
+  const range = formatter.formatNumberRange(
+    convert(habitat[parameter.minField]),
+    convert(habitat[parameter.maxField]),
+  );
+  return formatter.t('snake.habitat.ideal', { range });
+}
+
+export const formatParameterValue = (parameter, value, formatter) =>
+  getParameterUnit(parameter, formatter).format(value);
 
 /** Returns the spoken form of a value; `comparison` is low, high or inRange. */
 export const describeParameterValue = (

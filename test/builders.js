@@ -102,6 +102,16 @@ export const buildHealthNote = overrides =>
     ...overrides,
   });
 
+export const BUILDERS = {
+  snakes: buildSnake,
+  habitats: buildHabitat,
+  readings: buildReading,
+  weights: buildWeight,
+  feedings: buildFeeding,
+  sheds: buildShed,
+  healthNotes: buildHealthNote,
+};
+
 /**
  * Builds one snake with its records; by default it has no recommendation.
  * `snake` and `habitat` are overrides. Pass each log newest first.

@@ -1,4 +1,4 @@
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 
 /**
  * Joins the non-empty `details` into one line: "Corn snake · 2 years". The line

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import {
+  countDueSnakes,
   countPreyToThaw,
   getSnakeId,
   hasCaution,
@@ -21,9 +22,7 @@ import UndecidedNotice from './UndecidedNotice';
 const SHORT_LIST_ROW_COUNT = 5;
 
 function describeCounts({ listedSummaries, draft }, t) {
-  const dueCount = listedSummaries.filter(
-    summary => summary.feedingSchedule.isDue,
-  ).length;
+  const dueCount = countDueSnakes(listedSummaries);
   const addedCount = draft.addedIds.length;
   return joinDetails(
     dueCount > 0 && t('feedingDay.dueCount', { dueCount }),

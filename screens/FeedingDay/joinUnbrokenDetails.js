@@ -1,6 +1,4 @@
-import { joinDetails } from '../../utils/joinDetails';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { joinDetails, NO_BREAK_SPACE } from '../../utils/joinDetails';
 
 /** Like `joinDetails`, but a line wraps only between two details. */
 export const joinUnbrokenDetails = (...details) =>

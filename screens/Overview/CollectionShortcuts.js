@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import { countDueSnakes } from '../../services/feedingDayService';
 import { SPACING } from '../../theme/metrics';
 
 const FEEDING_DAY_MIN_SNAKE_COUNT = 2;
@@ -14,9 +15,7 @@ const LARGE_COLLECTION_MIN_SNAKE_COUNT = 6;
 export default function CollectionShortcuts({ summaries }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dueCount = summaries.filter(
-    summary => summary.feedingSchedule.isDue,
-  ).length;
+  const dueCount = countDueSnakes(summaries);
   const isLarge = summaries.length >= LARGE_COLLECTION_MIN_SNAKE_COUNT;
   const hasFeedingDay =
     isLarge ||

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,8 +8,8 @@ import Chip from '../../components/Chip';
 import FieldRow from '../../components/form/FieldRow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSave } from '../../hooks/useSave';
-import { computeFeedingSchedule } from '../../services/feedingScheduleService';
 import { computePreySuggestion } from '../../services/preyService';
+import { selectSummary } from '../../store/selectors';
 import { updateSnake } from '../../store/snakeThunks';
 import { SPACING } from '../../theme/metrics';
 
@@ -105,7 +105,9 @@ export default function FeedingSummary({ history }) {
   const dispatch = useDispatch();
   const { save } = useSave();
   const { snake } = history;
-  const schedule = computeFeedingSchedule(history, today);
+  const schedule = useSelector(
+    state => selectSummary(state, snake.id)?.feedingSchedule,
+  );
 
   function resumeFeeding() {
     const feedingPause = { ...snake.feedingPause, endDate: today };

@@ -2,25 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { useColors } from '../../hooks/useColors';
 import { useFormatter } from '../../hooks/useFormatter';
-import { classifyValue, isTemperature } from '../../services/habitatService';
+import { classifyValue } from '../../services/habitatService';
+import { getParameterUnit } from '../../services/habitatText';
 import { summarizeTrend } from '../../services/trendService';
 import { SPACING } from '../../theme/metrics';
-import { toDisplayTemperature } from '../../utils/temperature';
 import TrendChart, { BAND_OPACITY } from './TrendChart';
-
-function getParameterUnit(parameter, formatter) {
-  return isTemperature(parameter)
-    ? {
-        convert: celsius => toDisplayTemperature(celsius, formatter.tempUnit),
-        format: formatter.formatTemperature,
-        formatRange: formatter.formatTemperatureRange,
-      }
-    : {
-        convert: percent => percent,
-        format: formatter.formatPercent,
-        formatRange: formatter.formatPercentRange,
-      };
-}
 
 /** Draws the stored `points` of one habitat parameter over its ideal band. */
 export default function ParameterTrend({ history, parameter, points }) {

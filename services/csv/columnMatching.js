@@ -1,3 +1,4 @@
+import { READING_FIELDS } from '../habitatService';
 import { EXPORT_FIELDS } from './exportFormat';
 import { getExportKey, isKnownHeader, parseHeader } from './headerNames';
 import {
@@ -12,7 +13,6 @@ import { findUnitInText } from './units';
 // matched field to a column index.
 
 const SAMPLE_ROW_COUNT = 200;
-const READING_FIELD_NAMES = ['warmC', 'coolC', 'humidity'];
 const SHARED_FIELD_NAMES = ['name', 'animalId', 'species', 'notes'];
 // Any sheet can have notes. Beside prey, a weight may well be the prey's.
 const FIELD_SCORES = { notes: 0, animalId: 0, prey: 2 };
@@ -85,8 +85,7 @@ export function listMissingFields({ sheetType, columns }) {
     .filter(field => field.isRequired && !(field.name in columns))
     .map(field => field.name);
   const lacksValues =
-    sheetType === 'readings' &&
-    !READING_FIELD_NAMES.some(name => name in columns);
+    sheetType === 'readings' && !READING_FIELDS.some(name => name in columns);
   return lacksValues ? [...missingFields, 'anyReading'] : missingFields;
 }
 

@@ -3,20 +3,19 @@ import {
   HABITAT_TEMPERATURE_LIMITS,
   isWithinLimits,
 } from '../entryRules';
+import { READING_FIELDS } from '../habitatService';
 import { getNumberValues, parseNumberValues } from './numberInput';
-
-const NUMBER_FIELDS = ['warmC', 'coolC', 'humidity'];
 
 export function getReadingFormValues(fields, context) {
   return {
     takenAt: fields?.takenAt ?? context.now.toISOString(),
-    ...getNumberValues(NUMBER_FIELDS, fields, context),
+    ...getNumberValues(READING_FIELDS, fields, context),
   };
 }
 
 export function validateReadingForm(values, context) {
   const { numbers, parseErrors } = parseNumberValues(
-    NUMBER_FIELDS,
+    READING_FIELDS,
     values,
     context,
   );

@@ -1,28 +1,12 @@
 import { checkEntryRules } from '../../services/entryRules';
 import {
-  buildFeeding,
-  buildHabitat,
-  buildHealthNote,
+  BUILDERS,
   buildOpenShed,
-  buildReading,
-  buildShed,
-  buildSnake,
-  buildWeight,
   getDateDaysAgo,
   NOW,
   TODAY,
 } from '../builders';
 import { translateErrors } from '../support/formContext';
-
-const BUILDERS = {
-  snakes: buildSnake,
-  habitats: buildHabitat,
-  readings: buildReading,
-  weights: buildWeight,
-  feedings: buildFeeding,
-  sheds: buildShed,
-  healthNotes: buildHealthNote,
-};
 
 const getMessages = (type, overrides, now = NOW) =>
   translateErrors(

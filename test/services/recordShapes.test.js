@@ -5,26 +5,7 @@ import {
   isValidSettings,
 } from '../../services/recordShapes';
 import { DEFAULT_SETTINGS } from '../../services/recordTypes';
-import {
-  buildFeeding,
-  buildHabitat,
-  buildHealthNote,
-  buildOpenShed,
-  buildReading,
-  buildShed,
-  buildSnake,
-  buildWeight,
-} from '../builders';
-
-const BUILDERS = {
-  snakes: buildSnake,
-  habitats: buildHabitat,
-  readings: buildReading,
-  weights: buildWeight,
-  feedings: buildFeeding,
-  sheds: buildShed,
-  healthNotes: buildHealthNote,
-};
+import { BUILDERS, buildOpenShed, buildWeight } from '../builders';
 
 describe.each(Object.keys(BUILDERS))('%s', type => {
   const record = BUILDERS[type]();
